@@ -1,0 +1,42 @@
+// The HTTP side of the stand-ins, and of the dev panel.
+import type { Server } from '@functions/server';
+import { sweep } from '@functions/sweep/sweep';
+import cors from 'cors';
+import express from 'express';
+import { drawVenuePhoto } from '../sample/photos';
+import { ports } from '../stack/environment';
+import { listen } from '../stack/listen';
+import { movableClock } from './clock';
+import type { Delivery, DeliveryFeed } from './deliveries';
+
+export function serveStandIns(server: Server) {
+  const deliveries: Delivery[] = [];
+  const app = express().use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/ }), express.json());
+
+  app.post('/deliveries', (request, response) => {
+    deliveries.push(request.body as Delivery);
+    response.end();
+  });
+  app.get('/deliveries', (request, response) => {
+    const count = deliveries.length;
+    const after = Number(request.query.after ?? count);
+    response.json({
+      now: movableClock.now(),
+      count,
+      deliveries: deliveries.slice(after),
+    } satisfies DeliveryFeed);
+  });
+  app.post('/clock', async (request, response) => {
+    movableClock.set((request.body as { now: number }).now);
+    await sweep(server, movableClock.now());
+    response.json({ now: movableClock.now() });
+  });
+  app.post('/logins/:userId', async (request, response) => {
+    response.json({ token: await server.auth.createCustomToken(request.params.userId) });
+  });
+  app.get('/photos/:venue/:scene.svg', ({ params }, response) => {
+    response.type('svg').send(drawVenuePhoto(Number(params.venue), Number(params.scene)));
+  });
+
+  return listen(app, ports.standIns);
+}

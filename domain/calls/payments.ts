@@ -1,0 +1,3 @@
+export const paymentCalls = {};
+
+export type PaymentReason = never;

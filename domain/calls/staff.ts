@@ -1,0 +1,3 @@
+export const staffCalls = {};
+
+export type StaffReason = 'not-staff';

@@ -1,0 +1,3 @@
+export const togetherCalls = {};
+
+export type TogetherReason = never;

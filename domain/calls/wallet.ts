@@ -1,0 +1,3 @@
+export const walletCalls = {};
+
+export type WalletReason = never;

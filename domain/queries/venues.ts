@@ -1,0 +1,3 @@
+import { select } from '../query';
+
+export const shownVenues = () => select('venues', { where: [['hidden', '==', false]] });

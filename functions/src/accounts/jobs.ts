@@ -1,0 +1,3 @@
+import type { DueJob } from '../sweep/dueJob';
+
+export const accountJobs: DueJob[] = [];

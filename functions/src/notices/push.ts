@@ -1,0 +1,6 @@
+import type { Notice } from '@domain/records/notice';
+
+export interface PushSender {
+  /** `tokens` are what the member's devices got from `Push.register`. */
+  send(tokens: string[], notice: Notice): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { DueJob } from '../sweep/dueJob';
+
+export const paymentJobs: DueJob[] = [];

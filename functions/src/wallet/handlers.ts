@@ -1,0 +1,4 @@
+import type { walletCalls } from '@domain/calls/wallet';
+import type { HandlersOf } from '../calls/handler';
+
+export const walletHandlers: HandlersOf<typeof walletCalls> = {};

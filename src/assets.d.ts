@@ -1,0 +1,16 @@
+declare module '*.otf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.css';

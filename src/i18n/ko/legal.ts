@@ -1,0 +1,1 @@
+export const legal = { title: '이용약관' };

@@ -1,0 +1,3 @@
+export const together = { title: '함께 치기' };
+
+export const togetherRefusals = {};

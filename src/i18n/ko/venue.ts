@@ -1,0 +1,18 @@
+export const venue = {
+  searchTitle: '매장 찾기',
+  nearby: '가까운 매장',
+  none: '아직 매장이 없어요',
+  priceFrom: '{{price}}부터',
+  call: '전화하기',
+  book: '예약하기',
+  baysNow: '지금 타석',
+  prices: '1게임 요금',
+  states: { free: '비어 있음', inUse: '이용 중', booked: '예약됨', closed: '사용 중지' },
+  next: {
+    free: '{{time}} 예약',
+    inUse: '{{time}}까지',
+    booked: '{{time}}부터',
+    closed: '{{time}}까지',
+    nothing: '남은 예약 없음',
+  },
+};

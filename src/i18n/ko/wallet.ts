@@ -1,0 +1,3 @@
+export const wallet = { title: '지갑' };
+
+export const walletRefusals = {};

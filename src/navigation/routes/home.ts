@@ -1,0 +1,3 @@
+import { HomeTab } from '@/screens/home/HomeTab';
+
+export const homeRoutes = { Home: { screen: HomeTab, linking: '' } };

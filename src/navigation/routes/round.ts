@@ -1,0 +1,5 @@
+import { StatsScreen } from '@/screens/round/StatsScreen';
+
+export const roundRoutes = {
+  Stats: { screen: StatsScreen, linking: 'scores' },
+};

@@ -1,0 +1,45 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { showIn, VIEWS } from '../scenes/support/views';
+import { visitScenes } from '../scenes/support/visitScenes';
+import { auditScreen } from './support/auditScreen';
+import { expect, test } from './support/fixtures';
+
+async function axeFaults(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ rules: { 'color-contrast-enhanced': { enabled: true } }, resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 140)}`),
+  );
+}
+
+visitScenes(async ({ page }, { name }) => {
+  for (const view of ['extra-large', 'double', 'english', 'large']) {
+    await showIn(page, VIEWS[view]);
+    await expect
+      .configure({ soft: true })
+      .poll(() => page.evaluate(auditScreen), { message: `${name}, ${view}`, timeout: 2000 })
+      .toEqual([]);
+  }
+  expect.soft(await axeFaults(page), name).toEqual([]);
+});
+
+test('the audit finds each kind of fault', async ({ open }) => {
+  const phone = await open(null);
+  await phone.sees('휴대폰 번호');
+  await phone.page.getByRole('main').evaluate((main) =>
+    main.insertAdjacentHTML(
+      'afterbegin',
+      `<button data-testid="main-action" style="width:50px;height:56px;font-size:19px">A</button>
+       <p style="font-size:20px;width:30px;overflow:hidden">Clipped</p><p style="font-size:20px;color:#666">Faint</p>`,
+    ),
+  );
+  expect(await phone.page.evaluate(auditScreen)).toEqual([
+    'text under 20: A',
+    'clipped: Clipped',
+    'target 50 × 56: A',
+    'more than one main action',
+  ]);
+  expect(await axeFaults(phone.page)).toEqual(['color-contrast-enhanced: <p>Faint</p>']);
+});

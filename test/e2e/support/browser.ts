@@ -1,0 +1,21 @@
+import which from 'which';
+import { urls } from '../../../dev/stack/environment';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser'].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+
+export const launchOptions = {
+  executablePath,
+  // No other name resolves, so nothing leaves loopback: Firestore asks Google for an image when it goes offline.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1', '--disable-quic'],
+};
+
+/** Far from Korea on purpose: every screen must still show Korean time. */
+export const PHONE = {
+  baseURL: urls.app,
+  viewport: { width: 390, height: 844 },
+  locale: 'ko-KR',
+  timezoneId: 'America/Los_Angeles',
+};
