@@ -59,10 +59,9 @@ export function phrasesIn(t: TFunction) {
     /** 오전 10:00 ~ 10:45 */
     period({ start, end }: Period) {
       const [from, until] = [clockTimeOf(start), clockTimeOf(end)];
-      return t('calendar.range', {
-        from: clock(from),
-        until: halfOf(from) === halfOf(until) && from < until ? digits(until) : clock(until),
-      });
+      return halfOf(from) === halfOf(until) && from < until
+        ? t('calendar.shortRange', { half: halfOf(from), from: digits(from), until: digits(until) })
+        : t('calendar.range', { from: clock(from), until: clock(until) });
     },
     /** 2분 30초 */
     countdown(milliseconds: number) {

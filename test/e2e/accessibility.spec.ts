@@ -31,7 +31,7 @@ test('the audit finds each kind of fault', async ({ open }) => {
   await phone.page.getByRole('main').evaluate((main) =>
     main.insertAdjacentHTML(
       'afterbegin',
-      `<button data-testid="main-action" style="width:50px;height:56px;font-size:19px">A</button>
+      `<button data-testid="main-action" style="width:50px;min-height:56px;font-size:19px">A</button>
        <p style="font-size:20px;width:30px;overflow:hidden">Clipped</p><p style="font-size:20px;color:#666">Faint</p>`,
     ),
   );

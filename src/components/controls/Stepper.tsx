@@ -53,10 +53,8 @@ const styles = StyleSheet.create({
   keys: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexGrow: 1,
-    justifyContent: 'space-between',
     maxWidth: '100%',
   },
   key: { width: MIN_TARGET, alignItems: 'center', borderRadius: radius.pill },
-  value: { minWidth: 112, paddingHorizontal: 4 },
+  value: { minWidth: 128, paddingHorizontal: 4 },
 });

@@ -48,6 +48,6 @@ export function Words({
 
 const styles = StyleSheet.create({
   ...faces,
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

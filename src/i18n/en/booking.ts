@@ -9,8 +9,8 @@ export const home: Translation<typeof ko.home> = {
   noBooking: 'Nothing is booked yet. You can book without a card.',
   bookAgain: 'Book again',
   findVenue: 'Find a venue',
-  myBookings: 'My bookings',
-  myScores: 'My scores',
+  myBookings: 'Bookings',
+  myScores: 'Scores',
   staffMode: 'Staff mode',
   myPoints: 'My points',
 };
@@ -83,6 +83,7 @@ export const booking: Translation<typeof ko.booking> = {
     cancelled: 'Cancelled',
     noShow: 'No-show',
   },
+  listTitle: 'My bookings',
   upcoming: 'Upcoming',
   past: 'Past',
   noUpcoming: 'No upcoming bookings',

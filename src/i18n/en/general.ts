@@ -34,6 +34,7 @@ export const calendar: Translation<typeof ko.calendar> = {
   pm: 'PM',
   time: '{{digits}} {{half}}',
   range: '{{from}} – {{until}}',
+  shortRange: '{{from}} – {{until}} {{half}}',
   seconds: '{{seconds}} s',
   minutesSeconds: '{{minutes}} min {{seconds}} s',
 };

@@ -79,6 +79,7 @@ export const booking = {
     cancelled: '취소됨',
     noShow: '오지 않음',
   },
+  listTitle: '내 예약',
   upcoming: '다가오는 예약',
   past: '지난 예약',
   noUpcoming: '다가오는 예약이 없어요',

@@ -31,6 +31,7 @@ export const calendar = {
   pm: '오후',
   time: '{{half}} {{digits}}',
   range: '{{from}} ~ {{until}}',
+  shortRange: '{{half}} {{from}} ~ {{until}}',
   seconds: '{{seconds}}초',
   minutesSeconds: '{{minutes}}분 {{seconds}}초',
 };

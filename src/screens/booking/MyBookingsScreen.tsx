@@ -17,7 +17,7 @@ export function MyBookingsScreen() {
   const lists = { upcoming: useUpcomingBookings(), past: usePastBookings() };
   return (
     <ListFrame
-      title={t('home.myBookings')}
+      title={t('booking.listTitle')}
       items={lists[shown]}
       renderItem={(booking) => (
         <BookingCard

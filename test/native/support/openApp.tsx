@@ -3,7 +3,7 @@ import { newBooking } from '@domain/booking/newBooking';
 import { newMember } from '@domain/member/newMember';
 import { instantOf } from '@domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { sketchVenue } from '../../../dev/sample/sketchVenue';
 import { backEnd } from './fakeBackEnd';
@@ -52,4 +52,7 @@ export async function openApp(
 
 export const sees = async (words) =>
   expect((await screen.findAllByText(words, { exact: false }))[0]).toBeOnTheScreen();
-export const tap = async (words) => fireEvent.press((await screen.findAllByText(words)).at(-1));
+export async function tap(words) {
+  const control = (await screen.findAllByText(words)).at(-1);
+  await act(async () => fireEvent.press(control));
+}

@@ -9,6 +9,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('pretendard/dist/public/static/Pretendard-Regular.otf', () => 1);
+jest.mock('pretendard/dist/public/static/Pretendard-Bold.otf', () => 2);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-linking', () => ({ createURL: (path) => `park-hanpan:/${path}` }));
 jest.mock('@/services/device/network', () => ({ watchNetwork: () => () => {} }));
