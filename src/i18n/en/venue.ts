@@ -11,6 +11,7 @@ export const venue: Translation<typeof ko.venue> = {
   baysNow: 'Bays now',
   prices: 'Price per game',
   states: { free: 'Free', inUse: 'In use', booked: 'Booked', closed: 'Closed' },
+  closureReasons: { repair: 'Repair', cleaning: 'Cleaning', event: 'Event', other: 'Other reason' },
   next: {
     free: 'Next at {{time}}',
     inUse: 'Until {{time}}',

@@ -8,6 +8,7 @@ export const venue = {
   baysNow: '지금 타석',
   prices: '1게임 요금',
   states: { free: '비어 있음', inUse: '이용 중', booked: '예약됨', closed: '사용 중지' },
+  closureReasons: { repair: '기기 점검', cleaning: '청소', event: '행사', other: '매장 사정' },
   next: {
     free: '{{time}} 예약',
     inUse: '{{time}}까지',
