@@ -22,7 +22,7 @@ async function main() {
   const sweeper = setInterval(() => void sweep(backEnd.server, movableClock.now()), SWEEP_EVERY);
 
   console.log(`파크한판 is at ${urls.app}. Ctrl-C stops everything.`);
-  const flags = ['--port', String(ports.app), ...(process.stdout.isTTY ? ['--web'] : [])];
+  const flags = ['--localhost', '--port', String(ports.app), ...(process.stdout.isTTY ? ['--web'] : [])];
   const expo = spawn('expo', ['start', ...flags], { cwd: 'dev/app', stdio: 'inherit' });
   onSignal = () => expo.kill('SIGINT');
   await once(expo, 'exit');

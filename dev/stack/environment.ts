@@ -20,6 +20,8 @@ export function stayOnLoopback() {
     METADATA_SERVER_DETECTION: 'none',
     EXPO_NO_TELEMETRY: '1',
     EXPO_OFFLINE: '1',
+    // Otherwise Expo downloads a debugger and announces itself on the local network.
+    EXPO_UNSTABLE_HEADLESS: '1',
     NO_UPDATE_NOTIFIER: '1',
   });
 }

@@ -1,10 +1,11 @@
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { palette } from './palette';
 
+// Under its other name, MD3LightTheme, the same theme pulls all of Paper into the bundle.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.green,
     onPrimary: palette.white,
     background: palette.page,
