@@ -9,7 +9,8 @@ service cloud.firestore {
 
     // A token outlives its account by up to an hour, so membership is the user document.
     function isMember() {
-      return request.auth != null && exists(record('users', request.auth.uid));
+      return request.auth != null && exists(record('users', request.auth.uid))
+        && get(record('users', request.auth.uid)).data.deletingSince == null;
     }
 
     function isMe(userId) {
@@ -92,9 +93,60 @@ service cloud.firestore {
       allow read: if isMe(resource.data.userId);
     }
 
+    match /invitations/{id} {
+      allow read: if isMe(resource.data.toUserId) || isMe(resource.data.fromUserId);
+    }
+
+    match /joinPosts/{id} {
+      allow read: if isMember();
+    }
+
+    match /joins/{id} {
+      allow read: if isMember() && request.auth.uid in resource.data.memberIds;
+    }
+
+    match /joinRequests/{id} {
+      allow read: if isMe(resource.data.userId) || isMe(resource.data.hostId);
+    }
+
+    match /messages/{id} {
+      function joinOf(message) {
+        return get(record('joins', message.joinId)).data;
+      }
+
+      // `storedAt` orders the chat. `sentAt` is only shown, and is earlier when the sender was offline.
+      function validMessage(message, join) {
+        return message.keys().hasOnly(['id', 'joinId', 'senderId', 'text', 'sentAt', 'storedAt'])
+          && message.id == id && id.matches('[A-Za-z0-9][A-Za-z0-9-]{0,63}')
+          && message.joinId == join.id
+          && message.senderId in join.memberIds
+          && message.text is string && message.text.trim().size() > 0 && message.text.size() <= 500
+          && message.storedAt == request.time
+          && request.time.toMillis() < join.chatUntil
+          && message.sentAt is int && message.sentAt < join.chatUntil
+          && message.sentAt > (request.time - duration.value(1, 'd')).toMillis();
+      }
+
+      allow read: if isMember() && request.auth.uid in joinOf(resource.data).memberIds;
+      allow create: if isMe(request.resource.data.senderId)
+        && validMessage(request.resource.data, joinOf(request.resource.data));
+    }
+
     match /rounds/{id} {
       function isOptionalText(value, most) {
         return value == null || (value is string && value.size() <= most);
+      }
+
+      function eightFrom(s, i) {
+        return s[i] + s[i + 1] + s[i + 2] + s[i + 3] + s[i + 4] + s[i + 5] + s[i + 6] + s[i + 7];
+      }
+
+      // Rules have no loops.
+      function sumOf(s) {
+        return eightFrom(s, 0)
+          + (s.size() > 8 ? eightFrom(s, 8) : 0)
+          + (s.size() > 16 ? s[16] + s[17] : 0)
+          + (s.size() > 18 ? eightFrom(s, 18) + eightFrom(s, 26) + s[34] + s[35] : 0);
       }
 
       function validRound(round) {
@@ -110,7 +162,7 @@ service cloud.firestore {
           && round.pars is list && round.pars.size() == round.holes && round.pars.hasOnly([3, 4, 5])
           && round.strokes is list && round.strokes.size() == round.holes
           && round.strokes.hasOnly([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15])
-          && round.total is int && round.total >= round.holes && round.total <= round.holes * 15
+          && round.total is int && round.total == sumOf(round.strokes)
           && round.createdAt is int
           && round.updatedAt is int;
       }

@@ -23,5 +23,6 @@ export const newMember = (who: Pick<User, 'id' | 'phone' | 'nickname'>, now: Ins
   pointsDueAt: null,
   unpaidStarts: {},
   pushTokens: [],
+  blockedIds: [],
   deletingSince: null,
 });

@@ -35,6 +35,8 @@ export interface User extends MemberPreferences {
   /** The start of each unpaid booking by its id, so that the limit costs no query. */
   unpaidStarts: Record<string, Instant>;
   pushTokens: string[];
+  /** Members whose messages, invitations and requests do not reach this one, latest first. */
+  blockedIds: string[];
   /** Set as deletion begins; from then on the member can only finish it. */
   deletingSince: Instant | null;
 }

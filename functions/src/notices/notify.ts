@@ -6,8 +6,18 @@ import type { Work } from '../store/Work';
 type NoticeFacts = Pick<Notice, 'kind' | 'venueId' | 'venueName'> &
   Partial<Omit<Notice, 'id' | 'userId' | 'at' | 'read'>>;
 
-export const factsOf = ({ id, venueId, venueName, start }: Booking) => ({
+const BLANK = {
+  bookingId: null,
+  joinId: null,
+  start: null,
+  amount: null,
+  actorId: null,
+  actorNickname: null,
+};
+
+export const factsOf = ({ id, joinId, venueId, venueName, start }: Booking) => ({
   bookingId: id,
+  joinId,
   venueId,
   venueName,
   start,
@@ -17,9 +27,8 @@ export const factsOf = ({ id, venueId, venueName, start }: Booking) => ({
 export async function notify(work: Work, userId: string, facts: NoticeFacts) {
   const member = await work.find('users', userId);
   if (!member || member.deletingSince) return;
-  const blank = { bookingId: null, start: null, amount: null };
   const notice = work.put('notices', {
-    ...blank,
+    ...BLANK,
     ...facts,
     id: randomUUID(),
     userId,
@@ -28,11 +37,16 @@ export async function notify(work: Work, userId: string, facts: NoticeFacts) {
   });
   const { push } = work.server;
   if (push && member.pushTokens.length > 0 && member.notify[TOPIC_OF_NOTICE[facts.kind]]) {
-    work.afterCommit(() => push.send(member.pushTokens, notice));
+    work.afterCommit(() => push.send(member.pushTokens, notice, member.language));
   }
 }
 
-export async function notifyParty(work: Work, kind: NoticeKind, booking: Booking) {
-  await work.preload(booking.memberIds.map((userId) => ['users', userId]));
-  for (const userId of booking.memberIds) await notify(work, userId, { kind, ...factsOf(booking) });
+export async function notifyParty(
+  work: Work,
+  kind: NoticeKind,
+  booking: Booking,
+  userIds = booking.memberIds,
+) {
+  await work.preload(userIds.map((userId) => ['users', userId]));
+  for (const userId of userIds) await notify(work, userId, { kind, ...factsOf(booking) });
 }
