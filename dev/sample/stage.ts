@@ -5,7 +5,7 @@ import { earnedLot } from '@domain/money/points';
 import type { CollectionName, Collections } from '@domain/records/collections';
 import type { User } from '@domain/records/member';
 import type { Venue } from '@domain/records/venue';
-import type { Coupon, Pass } from '@domain/records/wallet';
+import type { Coupon, Pass, PassProduct } from '@domain/records/wallet';
 import { dayOf, shiftDay, type Instant } from '@domain/time';
 import { answerCall } from '@functions/calls/answerCall';
 import type { Server } from '@functions/server';
@@ -93,6 +93,20 @@ export function stageOn(server: Server) {
         ...sketch,
       }),
 
+    addPassProduct: (venue: Venue, sketch: Partial<PassProduct> = {}) =>
+      put('passProducts', {
+        id: randomUUID(),
+        venueId: venue.id,
+        venueName: venue.name,
+        grade: 'standard',
+        games: 10,
+        price: 45000,
+        validDays: 90,
+        retired: false,
+        ...sketch,
+      }),
+
+    /** As if sold at the counter. */
     givePass: (member: { id: string }, venue: Venue, sketch: Partial<Pass> = {}) =>
       put('passes', {
         id: randomUUID(),
@@ -102,6 +116,9 @@ export function stageOn(server: Server) {
         grade: 'standard',
         gamesTotal: 10,
         gamesLeft: 10,
+        gamesRefunded: 0,
+        paymentId: null,
+        code: String(randomInt(1e5, 1e6)),
         price: 45000,
         purchasedAt: now(),
         validUntil: shiftDay(dayOf(now()), 90),

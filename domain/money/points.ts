@@ -13,8 +13,10 @@ const VENUE_CANCEL_GRACE_DAYS = 30;
 
 export const pointsIn = (lots: PointLot[]) => lots.reduce((sum, lot) => sum + lot.points, 0);
 
+export const usableLots = (lots: PointLot[], today: Day) => lots.filter((lot) => lot.expiresAt >= today);
+
 export const pointsEarnedBy = (booking: Booking) =>
-  booking.status === 'completed' && booking.paidAt !== null
+  booking.status === 'completed' && booking.paidAt !== null && !booking.refund
     ? Math.floor(cashPaid(booking) / WON_PER_POINT_EARNED)
     : 0;
 

@@ -1,6 +1,6 @@
 // The one price function: the app previews with it and the server charges by it.
 import type { CashMethod, PayMethod } from '../records/booking';
-import type { Grade, Venue } from '../records/venue';
+import { GRADES, type Grade, type Venue } from '../records/venue';
 import type { Coupon, Pass } from '../records/wallet';
 import type { Day } from '../time';
 
@@ -59,5 +59,11 @@ export function passProblem(pass: Pass, venue: Venue, grade: Grade, dayOfPlay: D
   if (pass.venueId !== venue.id) return 'otherVenue';
   if (pass.gamesLeft === 0) return 'usedUp';
   if (pass.validUntil < dayOfPlay) return 'expired';
-  return (venue.pricePerGame[grade] ?? 0) > (venue.pricePerGame[pass.grade] ?? 0) ? 'dearerGrade' : null;
+  const covered = venue.pricePerGame[pass.grade];
+  // Once the venue stops selling the pass's grade, the usual order of grades decides.
+  const isDearer =
+    covered === undefined
+      ? GRADES.indexOf(grade) > GRADES.indexOf(pass.grade)
+      : (venue.pricePerGame[grade] ?? 0) > covered;
+  return isDearer ? 'dearerGrade' : null;
 }

@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../time';
+import type { Archived } from './payment';
 import type { Grade } from './venue';
 
 /** Points that share a last usable day. */
@@ -28,6 +29,8 @@ export interface Coupon {
   minSpend: number;
   validUntil: Day;
   usedBookingId: string | null;
+  /** Orders the used ones. Absent until the first use. */
+  usedAt?: Instant | null;
 }
 
 export interface PassProduct {
@@ -52,6 +55,30 @@ export interface Pass {
   validUntil: Day;
   venueName: string;
   grade: Grade;
+  gamesRefunded: number;
+  /** Null if it was sold at the counter. */
+  paymentId: string | null;
+  /** Six digits, by which a refund is claimed at the counter. */
+  code: string;
+}
+
+/** Money for a pass that crossed the counter, or has yet to. The member and the venue's staff read it. */
+export interface PassReceipt {
+  id: string;
+  kind: 'sale' | 'refund';
+  passId: string;
+  code: string;
+  venueId: string;
+  venueName: string;
+  /** Both null after the account is deleted. */
+  userId: string | null;
+  holder: { nickname: string; phoneLast4: string } | null;
+  games: number;
+  amount: number;
+  at: Instant;
+  /** Both null while a refund is due. */
+  settledAt: Instant | null;
+  staffId: string | null;
 }
 
 export interface PassUse {
@@ -69,4 +96,6 @@ export interface WalletCollections {
   passProducts: PassProduct;
   passes: Pass;
   passUses: PassUse;
+  passReceipts: PassReceipt;
+  archivedPassReceipts: Archived<PassReceipt>;
 }

@@ -1,3 +1,5 @@
-import type { DueJob } from '../sweep/dueJob';
+import { duePayments } from '@domain/queries/payments';
+import { dueJob } from '../sweep/dueJob';
+import { settlePayment } from './settlePayment';
 
-export const paymentJobs: DueJob[] = [];
+export const paymentJobs = [dueJob(duePayments, settlePayment)];

@@ -5,9 +5,13 @@ import type { Work } from '../store/Work';
 import { expirePoints, setPointLots } from './pointLedger';
 import { returnBenefits } from './returnBenefits';
 
-/** Brings the host's wallet into line with a booking that was refunded, or whose earning changed. */
+/** Brings the host's wallet into line with a booking that was moved or refunded, or whose earning changed. */
 export async function alignWallet(work: Work, before: Booking | null, booking: Booking): Promise<Booking> {
   if (!before || !booking.userId) return booking;
+  if (booking.passUseId && booking.start !== before.start) {
+    const use = await work.find('passUses', booking.passUseId);
+    if (use) work.put('passUses', { ...use, playAt: booking.start });
+  }
   if (booking.refund && !before.refund) await returnBenefits(work, booking.userId, booking);
   if (pointsEarnedBy(booking) === pointsEarnedBy(before)) return booking;
   return { ...booking, earning: await settleEarning(work, booking.userId, booking) };

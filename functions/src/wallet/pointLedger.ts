@@ -1,5 +1,5 @@
 // The only writer of points: each change to the lots is also an entry, so the balance equals their sum.
-import { mergeLots, pointsIn } from '@domain/money/points';
+import { mergeLots, pointsIn, usableLots } from '@domain/money/points';
 import type { Booking } from '@domain/records/booking';
 import type { PointEntry, PointLot } from '@domain/records/wallet';
 import { dayOf, instantOf, shiftDay, type Day } from '@domain/time';
@@ -39,7 +39,7 @@ export async function setPointLots(
 /** Expires what has lapsed, and returns the lots that remain. */
 export async function expirePoints(work: Work, userId: string) {
   const { pointLots } = await work.require('users', userId);
-  const usable = pointLots.filter((lot) => lot.expiresAt >= dayOf(work.now));
+  const usable = usableLots(pointLots, dayOf(work.now));
   await setPointLots(work, userId, usable, { reason: 'expire' });
   return usable;
 }

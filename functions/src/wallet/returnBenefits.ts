@@ -7,8 +7,10 @@ import { expirePoints, setPointLots } from './pointLedger';
 /** Gives back the pass games, coupon and points that a booking took. */
 export async function returnBenefits(work: Work, userId: string, booking: Booking) {
   const lastDay = (day: Day) => lastDayOnReturn(day, dayOf(work.now), booking);
-  if (booking.passId && booking.passUseId) {
-    const pass = await work.require('passes', booking.passId);
+  // Either is gone if the member's wallet is being closed.
+  const pass = booking.passId ? await work.find('passes', booking.passId) : null;
+  const coupon = booking.couponId ? await work.find('coupons', booking.couponId) : null;
+  if (pass && booking.passUseId) {
     work.put('passes', {
       ...pass,
       gamesLeft: pass.gamesLeft + booking.passGames,
@@ -16,9 +18,13 @@ export async function returnBenefits(work: Work, userId: string, booking: Bookin
     });
     work.remove('passUses', booking.passUseId);
   }
-  if (booking.couponId) {
-    const coupon = await work.require('coupons', booking.couponId);
-    work.put('coupons', { ...coupon, usedBookingId: null, validUntil: lastDay(coupon.validUntil) });
+  if (coupon) {
+    work.put('coupons', {
+      ...coupon,
+      usedBookingId: null,
+      usedAt: null,
+      validUntil: lastDay(coupon.validUntil),
+    });
   }
   if (booking.pointsUsed > 0) {
     const returned = booking.pointLotsUsed.map((lot) => ({ ...lot, expiresAt: lastDay(lot.expiresAt) }));

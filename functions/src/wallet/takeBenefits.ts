@@ -49,7 +49,7 @@ export async function takeBenefits(
   if (coupon) {
     const problem = couponProblem(coupon, price.afterPass, dayOf(work.now));
     if (problem) refuse('coupon-unusable', { problem });
-    work.put('coupons', { ...coupon, usedBookingId: booking.id });
+    work.put('coupons', { ...coupon, usedBookingId: booking.id, usedAt: work.now });
   }
   if (pointsUsed > 0) {
     const { drawn, left } = drawLots(await expirePoints(work, userId), pointsUsed);

@@ -11,4 +11,7 @@ export const payment: Translation<typeof ko.payment> = {
   payAtVenue: 'Pay {{amount}} at the venue',
 };
 
-export const paymentRefusals: Translation<typeof ko.paymentRefusals> = {};
+export const paymentRefusals: Translation<typeof ko.paymentRefusals> = {
+  'payment-in-progress': 'We are still checking your last payment. Please wait a moment.',
+  'provider-unavailable': 'The payment page did not open, and nothing was charged. Please try again.',
+};

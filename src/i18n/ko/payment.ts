@@ -8,4 +8,7 @@ export const payment = {
   payAtVenue: '매장에서 {{amount}} 결제',
 };
 
-export const paymentRefusals = {};
+export const paymentRefusals = {
+  'payment-in-progress': '앞서 한 결제를 확인하고 있어요. 잠시만 기다려 주세요.',
+  'provider-unavailable': '결제 창을 열지 못했어요. 돈은 나가지 않았어요. 다시 해 주세요.',
+};
