@@ -9,7 +9,7 @@ const onNode = (name) => ({
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   moduleNameMapper,
   transform: { '\\.[jt]s$': '@swc/jest' },
-  transformIgnorePatterns: ['node_modules/(?!(p-[a-z-]+|is-network-error)/)'],
+  transformIgnorePatterns: ['node_modules/(?!(p-[a-z-]+|is-network-error|iconv-lite|supercluster|kdbush)/)'],
 });
 
 const onPhone = (platform) => ({

@@ -22,6 +22,7 @@ export function stayOnLoopback() {
     EXPO_OFFLINE: '1',
     // Otherwise Expo downloads a debugger and announces itself on the local network.
     EXPO_UNSTABLE_HEADLESS: '1',
+    EXPO_NO_WEB_SETUP: '0',
     NO_UPDATE_NOTIFIER: '1',
   });
 }

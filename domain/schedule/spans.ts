@@ -1,13 +1,13 @@
 // A bay's taken time, and how a schedule document packs it.
 import type { Schedule } from '../records/venue';
-import { instantOf, overlaps, type Day, type Instant, type Period } from '../time';
+import { instantOf, MINUTE, overlaps, type Day, type Instant, type Period } from '../time';
 
 /** Stored by position, so new kinds go at the end. */
 const KINDS = ['held', 'booked', 'playing', 'closed'] as const;
 
 export interface Span extends Period {
   kind: (typeof KINDS)[number];
-  /** A booking's `spanRef`, or why the bay is closed. Letters, digits and hyphens. */
+  /** A booking's `spanRef`, or why the bay is closed. */
   ref: string;
   /** From here on it blocks nothing, whether or not the sweep has run. */
   lapsesAt: Instant | null;
@@ -26,36 +26,37 @@ export const liveSpans = (spans: Span[] | undefined, now: Instant) =>
 export const isFreeDuring = (spans: Span[] | undefined, period: Period, now: Instant) =>
   !spans?.some((span) => overlaps(span, period) && !hasLapsed(span, now));
 
-// One string a bay: Firestore's cost grows with the number of values, far less with their length.
+/** Kind, minutes from midnight to the start, minutes from there to the end and to the lapse, and `ref`. */
+type PackedSpan = [number, number, number, number | null, string];
+
+// One JSON string a bay: Firestore's cost grows with the number of values, far less with their length.
 export function packSpans(spans: Span[], day: Day): string {
   const midnight = instantOf(day);
-  const pack = (at: Instant | null) => (at === null ? '' : (at - midnight).toString(36));
-  return spans
-    .map((span) =>
-      [KINDS.indexOf(span.kind), pack(span.start), pack(span.end), pack(span.lapsesAt), span.ref].join(),
-    )
-    .join(';');
+  const pack = ({ kind, start, end, lapsesAt, ref }: Span): PackedSpan => [
+    KINDS.indexOf(kind),
+    (start - midnight) / MINUTE,
+    (end - start) / MINUTE,
+    lapsesAt === null ? null : (lapsesAt - start) / MINUTE,
+    ref,
+  ];
+  return JSON.stringify(spans.map(pack));
 }
+
+const after = (from: Instant, minutes: number) => from + Math.round(minutes * MINUTE);
 
 export function spansOf(schedule: Schedule | null | undefined): BaySpans {
   if (!schedule) return {};
   const midnight = instantOf(schedule.day);
-  const unpack = (offset: string) => midnight + parseInt(offset, 36);
-  const unpackSpan = (packed: string): Span => {
-    const [kind, start = '', end = '', lapsesAt, ref = ''] = packed.split(',');
-    return {
-      // A kind from a later release still takes the time.
-      kind: KINDS[Number(kind)] ?? 'booked',
-      start: unpack(start),
-      end: unpack(end),
-      lapsesAt: lapsesAt ? unpack(lapsesAt) : null,
-      ref,
-    };
+  const unpack = ([kind, toStart, toEnd, toLapse, ref]: PackedSpan): Span => {
+    const start = after(midnight, toStart);
+    const lapsesAt = toLapse === null ? null : after(start, toLapse);
+    // A kind from a later release still takes the time.
+    return { kind: KINDS[kind] ?? 'booked', start, end: after(start, toEnd), lapsesAt, ref };
   };
   return Object.fromEntries(
     Object.entries(schedule.bays).map(([bayId, packed]) => [
       bayId,
-      packed ? packed.split(';').map(unpackSpan) : [],
+      (JSON.parse(packed) as PackedSpan[]).map(unpack),
     ]),
   );
 }

@@ -6,11 +6,16 @@ import { useMemo } from 'react';
 import { STORED } from './stored';
 
 /** A long list, read `wanted.limit` records at a time. `more` is for `ListFrame`. */
-export function usePagedRecords<Name extends CollectionName>(wanted: RecordQuery<Name>, storedAs?: string) {
+export function usePagedRecords<Name extends CollectionName>(
+  wanted: RecordQuery<Name>,
+  storedAs?: string,
+  { enabled = true } = {},
+) {
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInfiniteQuery({
     queryKey: ['pages', storedAs ?? wanted],
     queryFn: ({ pageParam }) =>
       readRecords(wanted, (pageParam ?? undefined) as Collections[Name] | undefined),
+    enabled,
     initialPageParam: null as unknown,
     getNextPageParam: (page) => (page.length === wanted.limit ? page.at(-1) : null),
     ...(storedAs && STORED),

@@ -1,4 +1,5 @@
 // Gives a tab its bar, and any other screen its way back.
+import { CrashGuard } from '@/components/layout/CrashGuard';
 import { PlacementContext } from '@/components/layout/Frame';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -31,7 +32,7 @@ export function ScreenPlacement({
     <PlacementContext
       value={{ aboveTabBar: !!tab, onBack: tab || FIRST_SCREENS.includes(routeName) ? undefined : goBack }}
     >
-      {children}
+      <CrashGuard>{children}</CrashGuard>
       {tab && <TabBar current={tab.name} onSelect={(name) => name !== tab.name && showOverFirst(name)} />}
     </PlacementContext>
   );

@@ -1,7 +1,7 @@
 import type { Schedule, Venue } from '@domain/records/venue';
 import { bayStatusAt, nextStateChange } from '@domain/schedule/bayState';
 import { packSpans, scheduleIdOf, spansOf, type BaySpans, type Span } from '@domain/schedule/spans';
-import type { Day } from '@domain/time';
+import { earliest, type Day } from '@domain/time';
 import { businessDayAt } from '@domain/venue/hours';
 import type { Work } from '../store/Work';
 import { bookingCodeOf } from './bookingCode';
@@ -49,14 +49,26 @@ export class VenueBook {
     for (const { stored, storedSpans, spans, codesIssued } of this.pages.values()) {
       const isDue = stored.dueAt !== null && stored.dueAt <= now;
       if (spans === storedSpans && codesIssued === stored.codesIssued && !isDue) continue;
-      const bays = { ...stored.bays };
-      for (const [bayId, ofBay] of Object.entries(spans)) {
-        if (ofBay !== storedSpans[bayId]) bays[bayId] = packSpans(ofBay, stored.day);
-      }
-      const dueAt = nextStateChange(Object.values(spans).flat(), now);
-      this.work.put('schedules', { ...stored, bays, codesIssued, updatedAt: now, dueAt });
+      // Until the schedule is due, time has changed nothing on the bays that were left alone.
+      const affected = Object.entries(spans).filter(
+        ([bayId, ofBay]) => isDue || ofBay !== storedSpans[bayId],
+      );
+      const repacked = Object.fromEntries(
+        affected.map(([bayId, ofBay]) => [bayId, packSpans(ofBay, stored.day)]),
+      );
+      const dueAt = earliest([
+        isDue ? null : stored.dueAt,
+        ...affected.map(([, ofBay]) => nextStateChange(ofBay, now)),
+      ]);
+      this.work.put('schedules', {
+        ...stored,
+        bays: { ...stored.bays, ...repacked },
+        codesIssued,
+        updatedAt: now,
+        dueAt,
+      });
 
-      for (const bay of this.venue.bays) {
+      for (const bay of this.venue.bays.filter(({ id }) => id in repacked)) {
         if (
           bayStatusAt(storedSpans[bay.id], stored.updatedAt).state === bayStatusAt(spans[bay.id], now).state
         )

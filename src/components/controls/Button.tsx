@@ -3,6 +3,7 @@ import { palette, tones } from '@/theme/palette';
 import { useOnline } from '@/utils/online';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { Tag } from './Tag';
 import { Touch } from './Touch';
 import { InkContext, Words } from './Words';
 
@@ -20,6 +21,8 @@ export interface ButtonProps {
   kind?: keyof typeof LOOKS;
   icon?: Glyph;
   trailingIcon?: Glyph;
+  /** A count beside the label. */
+  badge?: string;
   busy?: boolean;
   disabled?: boolean;
   /** Disabled while offline. */
@@ -34,6 +37,7 @@ export function Button({
   kind = 'secondary',
   icon,
   trailingIcon,
+  badge,
   busy,
   disabled,
   needsServer,
@@ -61,6 +65,7 @@ export function Button({
         <Words bold centered size={kind === 'main' ? 'heading' : 'body'}>
           {label}
         </Words>
+        {badge !== undefined && <Tag>{badge}</Tag>}
         {trailingIcon && <Icon glyph={trailingIcon} />}
       </InkContext>
     </Touch>

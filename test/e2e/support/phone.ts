@@ -39,6 +39,8 @@ export async function openPhone(context, member, { path = '/', devPanel = false 
       phone.taps += 1;
     },
     sees: (words) => expect(text(words).first()).toBeVisible(),
+    /** Checks every frame, where `sees` backs off; for timing. */
+    waitFor: (words) => page.waitForFunction((wanted) => document.body?.innerText.includes(wanted), words),
     doesNotSee: (words) => expect(text(words)).toHaveCount(0),
     async signInAs({ id }) {
       await page.goto(`/?login=${id}`);
