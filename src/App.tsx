@@ -3,6 +3,7 @@ import { AppShell } from '@/components/layout/AppShell';
 import { ConnectionProvider } from '@/contexts/ConnectionProvider';
 import { DisplayProvider } from '@/contexts/DisplayProvider';
 import { MemberCacheProvider } from '@/contexts/MemberCacheProvider';
+import { OfflineUpkeep } from '@/contexts/OfflineUpkeep';
 import { ServicesContext, type AppServices } from '@/contexts/ServicesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -20,6 +21,7 @@ export function createApp({ firebase, ...services }: AppServices & { firebase: F
             <MemberCacheProvider>
               <SessionProvider>
                 <ConnectionProvider>
+                  <OfflineUpkeep />
                   <AppShell>
                     <AppNavigator />
                   </AppShell>

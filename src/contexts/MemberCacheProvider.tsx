@@ -24,6 +24,7 @@ function MemberCache({ uid, children }: PropsWithChildren<{ uid: string | null }
         hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
         dehydrateOptions: {
           shouldDehydrateQuery: ({ meta, state }) => meta?.stored === true && state.data !== undefined,
+          shouldDehydrateMutation: () => false,
         },
       }}
     >
@@ -37,7 +38,10 @@ export function MemberCacheProvider({ children }: PropsWithChildren) {
   useEffect(
     () =>
       watchSignedInUid((signedIn) =>
-        deviceStore.setState({ uid: signedIn, ...(signedIn && { awaitedCode: null }) }),
+        deviceStore.setState({
+          uid: signedIn,
+          ...(signedIn && { awaitedCode: null, accountDeleted: false }),
+        }),
       ),
     [],
   );

@@ -1,3 +1,5 @@
-import type { DueJob } from '../sweep/dueJob';
+import { stalledDeletions } from '@domain/queries/accounts';
+import { dueJob } from '../sweep/dueJob';
+import { eraseAccount } from './eraseAccount';
 
-export const accountJobs: DueJob[] = [];
+export const accountJobs = [dueJob(stalledDeletions, (server, { id }) => eraseAccount(server, id))];

@@ -13,6 +13,7 @@ import type { Booking } from '@domain/records/booking';
 import phone from '@iconify-icons/mdi/phone';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { PaidTicket } from '../payment/PaidTicket';
+import { BookingScores } from '../round/BookingScores';
 import { BookingShortcuts } from './BookingShortcuts';
 import { CancelBooking } from './CancelBooking';
 
@@ -29,6 +30,7 @@ export function BookingDetail({ booking }: { booking: Booking }) {
         </Callout>
       )}
       {status === 'confirmed' && <Words soft>{t('booking.showAtCounter')}</Words>}
+      <BookingScores booking={booking} />
       <PaidTicket booking={booking} />
       <BookingShortcuts booking={booking} />
       <Card gap="s">

@@ -13,11 +13,20 @@ export interface DeviceState {
   clockOffset: number;
   /** The code being waited for, so that leaving to read the text keeps the step. */
   awaitedCode: { phone: string; expiresAt: Instant; resendAt: Instant; lockedUntil?: Instant } | null;
+  /** Until the member has read that their account is gone. */
+  accountDeleted: boolean;
 }
 
 export const deviceStore = createStore<DeviceState>()(
   persist(
-    (): DeviceState => ({ uid: null, textScale: 'L', language: 'ko', clockOffset: 0, awaitedCode: null }),
+    (): DeviceState => ({
+      uid: null,
+      textScale: 'L',
+      language: 'ko',
+      clockOffset: 0,
+      awaitedCode: null,
+      accountDeleted: false,
+    }),
     {
       name: 'device',
       version: 1,

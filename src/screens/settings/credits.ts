@@ -1,0 +1,36 @@
+// Whose work ships in the app, and under which licence.
+export const LICENCES = {
+  MIT: 'https://opensource.org/license/mit',
+  'Apache-2.0': 'https://www.apache.org/licenses/LICENSE-2.0',
+  'BSD-2-Clause': 'https://opensource.org/license/bsd-2-clause',
+  ISC: 'https://spdx.org/licenses/ISC.html',
+  'OFL-1.1': 'https://openfontlicense.org',
+  'CC BY 4.0': 'https://creativecommons.org/licenses/by/4.0/',
+  KOGL: 'https://www.kogl.or.kr',
+};
+
+export const LIBRARIES: [name: string, holder: string, licence: keyof typeof LICENCES][] = [
+  ['React, React Native', 'Meta Platforms, Inc. and affiliates', 'MIT'],
+  ['Expo', '650 Industries, Inc.', 'MIT'],
+  ['Firebase JavaScript SDK', 'Google LLC', 'Apache-2.0'],
+  ['React Navigation', 'React Navigation Contributors', 'MIT'],
+  ['React Native Paper', 'Callstack', 'MIT'],
+  ['React Native for Web', 'Nicolas Gallagher; Meta Platforms, Inc. and affiliates', 'MIT'],
+  ['React Native Screens, Gesture Handler', 'Software Mansion', 'MIT'],
+  ['react-native-safe-area-context', 'Th3rd Wave', 'MIT'],
+  ['react-native-svg', 'Horcrux', 'MIT'],
+  ['react-native-qrcode-svg', 'JerryShen', 'MIT'],
+  ['react-native-maps', 'Airbnb', 'MIT'],
+  ['Async Storage', 'Facebook, Inc.', 'MIT'],
+  ['TanStack Query', 'Tanner Linsley', 'MIT'],
+  ['i18next, react-i18next', 'i18next', 'MIT'],
+  ['Zustand', 'Paul Henschel', 'MIT'],
+  ['Valibot', 'Fabian Hiller', 'MIT'],
+  ['es-hangul', 'Viva Republica, Inc', 'MIT'],
+  ['Leaflet', 'Volodymyr Agafonkin; CloudMade', 'BSD-2-Clause'],
+  ['Supercluster', 'Mapbox', 'ISC'],
+  ['barcode-detector, zxing-wasm', 'Ze-Zheng Wu', 'MIT'],
+  ['haversine-distance', 'Daniel Cousens', 'MIT'],
+  ['use-debounce', 'Nikita Mostovoy', 'MIT'],
+  ['p-retry', 'Sindre Sorhus', 'MIT'],
+];
