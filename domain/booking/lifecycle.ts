@@ -9,7 +9,7 @@ import { FREE_CANCEL_LEAD, NO_SHOW_GRACE } from './limits';
 const NEXT_STATUSES: Record<BookingStatus, BookingStatus[]> = {
   pending: ['confirmed', 'cancelled'],
   confirmed: ['checkedIn', 'noShow', 'cancelled'],
-  checkedIn: ['completed', 'cancelled'],
+  checkedIn: ['completed', 'confirmed', 'cancelled'],
   completed: ['cancelled'],
   noShow: ['checkedIn', 'cancelled'],
   cancelled: [],

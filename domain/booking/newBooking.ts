@@ -50,6 +50,7 @@ export function newBooking(venue: Venue, bay: BaySummary, particulars: Particula
     checkedInAt: null,
     seatedAt: null,
     cancellation: null,
+    staffNewsAt: null,
     remindAt: null,
     dueAt: null,
     hostNickname: null,

@@ -87,9 +87,11 @@ export interface Booking {
 
   holdUntil: Instant | null;
   checkedInAt: Instant | null;
-  /** Before `start` when an early group took the bay. */
+  /** When the group took its bay, before or after `start`. Null for a group that had to wait for its start. */
   seatedAt: Instant | null;
   cancellation: Cancellation | null;
+  /** Derived: when a player last confirmed or cancelled it, for the staff desk. */
+  staffNewsAt: Instant | null;
   remindAt: Instant | null;
   /** When the sweep next has work here. */
   dueAt: Instant | null;

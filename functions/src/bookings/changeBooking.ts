@@ -15,21 +15,17 @@ export async function currentBooking(book: VenueBook, id: string) {
   return current === stored ? stored : storeBooking(book, current);
 }
 
+export type BookingChange = (booking: Booking, book: VenueBook) => Booking | Promise<Booking>;
+
 /** Stores what `change` makes of the current booking. Returning it untouched writes nothing. */
-export async function changeBooking(
-  server: Server,
-  id: string,
-  change: (booking: Booking, book: VenueBook) => Booking | Promise<Booking>,
-) {
+export async function reviseBooking(book: VenueBook, id: string, change: BookingChange) {
+  const booking = await currentBooking(book, id);
+  const changed = await change(booking, book);
+  return changed === booking ? booking : storeBooking(book, changed);
+}
+
+/** `reviseBooking` in a transaction of its own. */
+export async function changeBooking(server: Server, id: string, change: BookingChange) {
   const { venueId } = (await readRecord(server, 'bookings', id)) ?? refuse('not-found');
-  return withVenueBook(
-    server,
-    venueId,
-    async (book) => {
-      const booking = await currentBooking(book, id);
-      const changed = await change(booking, book);
-      return changed === booking ? booking : storeBooking(book, changed);
-    },
-    [['bookings', id]],
-  );
+  return withVenueBook(server, venueId, (book) => reviseBooking(book, id, change), [['bookings', id]]);
 }

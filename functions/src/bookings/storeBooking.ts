@@ -1,10 +1,13 @@
 // The only writer of bookings. Whatever must agree with a booking is brought into line here.
 import { asOf, isLive, spanOf, statusEndsAt } from '@domain/booking/lifecycle';
 import { nextReminderAt } from '@domain/booking/reminders';
+import { timeGained } from '@domain/booking/room';
 import { bookingOfSpan } from '@domain/queries/schedules';
 import type { Booking } from '@domain/records/booking';
+import { refuse } from '@domain/refusal';
 import { daysTouchedBy } from '@domain/schedule/bayState';
-import { hasLapsed } from '@domain/schedule/spans';
+import { hasLapsed, isFreeDuring } from '@domain/schedule/spans';
+import { isNewsForStaff } from '@domain/staff/news';
 import { earliest, overlaps } from '@domain/time';
 import { isDeepStrictEqual } from 'node:util';
 import { announceBooking } from '../notices/announceBooking';
@@ -19,6 +22,7 @@ export async function storeBooking(book: VenueBook, changed: Booking): Promise<B
   const before = await work.find('bookings', changed.id);
   let booking = withDerivedFields(book, before, changed);
   await alignSchedules(book, before, booking);
+  await alignContact(work, before, booking);
   await alignUnpaidCount(work, before, booking);
   await alignPayment(work, before, booking);
   booking = await alignWallet(work, before, booking);
@@ -43,6 +47,7 @@ function withDerivedFields(
     scheduleDays: span ? daysTouchedBy(venue, span) : [],
     memberIds: [...(userId ? [userId] : []), ...booking.companions.map((companion) => companion.userId)],
     counterRefundDue: refund !== null && refund.counter > 0 && refund.counterSettledAt === null,
+    ...(isNewsForStaff(before, booking) && { staffNewsAt: now }),
     remindAt,
     dueAt: earliest([remindAt, statusEndsAt(booking)]),
   };
@@ -60,8 +65,11 @@ async function alignSchedules(book: VenueBook, before: Booking | null, booking: 
   const span = spanOf(booking);
   if (!span) return;
   const { work, venue } = book;
+  const gained = timeGained(before, booking);
   for (const day of booking.scheduleDays) {
     const neighbours = (await book.spansOn(day))[booking.bayId] ?? [];
+    // Every action looks for room first. This keeps one that forgets from selling a bay twice.
+    if (!gained.every((period) => isFreeDuring(neighbours, period, work.now))) refuse('slot-taken');
     // Selling a lapsed booking's time settles that booking, without waiting for the sweep.
     for (const { ref } of neighbours.filter((other) => hasLapsed(other, work.now) && overlaps(other, span))) {
       for (const lapsed of await work.query(bookingOfSpan(venue.id, ref)))
@@ -69,6 +77,11 @@ async function alignSchedules(book: VenueBook, before: Booking | null, booking: 
     }
     await book.changeSpans(day, booking.bayId, (spans) => [...spans, span]);
   }
+}
+
+async function alignContact(work: Work, before: Booking | null, { id, day }: Booking) {
+  const contact = before && before.day !== day && (await work.find('bookingContacts', id));
+  if (contact) work.put('bookingContacts', { ...contact, day });
 }
 
 const unpaidStartOf = (booking: Booking | null) =>

@@ -1,0 +1,22 @@
+// A bay that staff have taken out of use.
+import type { Booking } from '../records/booking';
+import { dayOf, daysThrough, instantOf, overlaps, shiftDay, type Instant, type Period } from '../time';
+import { lastBookableDay } from './availability';
+import type { BaySpans } from './spans';
+
+/** A closure starts when it is made and replaces the one before, so a bay has one at most. */
+export const closureOf = (taken: BaySpans, bayId: string, now: Instant) =>
+  taken[bayId]?.find(({ kind, end }) => kind === 'closed' && end > now) ?? null;
+
+/** Calendar days from the one before, so that no change of hours can leave a business day without the closure. */
+export const daysOfClosure = ({ start, end }: Period) => daysThrough(shiftDay(dayOf(start), -1), dayOf(end));
+
+/** Late enough to cover the last bookable day, even where it closes after midnight. */
+export const latestClosureEnd = (now: Instant) => instantOf(shiftDay(lastBookableDay(now), 2));
+
+export function isUnderClosure(booking: Booking, taken: BaySpans, now: Instant) {
+  const closure = closureOf(taken, booking.bayId, now);
+  return (
+    closure !== null && overlaps(closure, { start: booking.seatedAt ?? booking.start, end: booking.end })
+  );
+}
