@@ -85,6 +85,10 @@ service cloud.firestore {
       allow read: if isMe(resource.data.userId);
     }
 
+    match /passReceipts/{id} {
+      allow read: if isMe(resource.data.userId) || isStaffOf(resource.data.venueId);
+    }
+
     match /payments/{id} {
       allow read: if isMe(resource.data.userId);
     }
