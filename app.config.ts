@@ -15,6 +15,12 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: IDENTIFIER, infoPlist: { CFBundleDevelopmentRegion: 'ko' } },
   android: {
     package: IDENTIFIER,
+    // A backup would carry the sign-in and stored bookings to another phone.
+    allowBackup: false,
+    // Expo's template asks for these; the app uses none.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: PAGE_COLOUR },
   },
   web: { favicon: './assets/images/favicon.png', lang: 'ko', output: 'single', themeColor: PAGE_COLOUR },
@@ -30,6 +36,8 @@ const config: ExpoConfig = {
           '가까운 매장을 먼저 보여 드리려고 위치를 사용해요. 위치는 휴대폰 밖으로 보내지 않아요.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never asked for, but the library links Core Motion and otherwise adds an English text.
+        motionUsagePermission: '파크한판은 동작 정보를 사용하지 않아요.',
       },
     ],
     [
