@@ -18,3 +18,9 @@ jest.mock('@/services/firebase/connection', () => ({ connectFirebase() {} }));
 jest.mock('@/services/firebase/session', () => jest.requireActual('./fakeBackEnd'));
 jest.mock('@/services/firebase/calls', () => jest.requireActual('./fakeBackEnd'));
 jest.mock('@/services/firebase/records', () => jest.requireActual('./fakeBackEnd'));
+jest.mock('@/services/firebase/rounds', () => ({
+  countRounds: async () => 0,
+  sendRoundChange: async () => {},
+}));
+jest.mock('@/services/firebase/preferences', () => ({ sendPreferences: async () => {} }));
+jest.mock('@/services/firebase/reconnect', () => ({ reconnectNow() {} }));
