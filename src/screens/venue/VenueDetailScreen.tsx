@@ -1,62 +1,119 @@
 import { Button } from '@/components/controls/Button';
 import { Words } from '@/components/controls/Words';
-import { Card } from '@/components/layout/Card';
-import { Fact } from '@/components/layout/Fact';
+import { Column } from '@/components/layout/Column';
+import { OfflineNotice } from '@/components/layout/Frame';
 import { Heading } from '@/components/layout/Heading';
-import { Landscape } from '@/components/layout/Landscape';
 import { Loaded } from '@/components/layout/Loaded';
+import { LoadedPage } from '@/components/layout/LoadedPage';
 import { PageFrame } from '@/components/layout/PageFrame';
-import { BayBoard } from '@/components/venue/BayBoard';
+import { Row } from '@/components/layout/Row';
+import { Vacant } from '@/components/layout/Vacant';
+import { PriceTable } from '@/components/venue/PriceTable';
+import { VenueAlbum } from '@/components/venue/VenueAlbum';
+import { VenueFacts } from '@/components/venue/VenueFacts';
+import { hoursWords } from '@/components/venue/venueWords';
 import { useBeginBooking } from '@/hooks/booking/useBookingDraft';
 import { useNow } from '@/hooks/useNow';
-import { useSchedule } from '@/hooks/venue/useSchedule';
+import { useStoredListing } from '@/hooks/venue/useDirectory';
 import { useVenue } from '@/hooks/venue/useVenue';
 import { useWording } from '@/i18n/useWording';
 import { dial } from '@/services/device/dial';
-import { radius } from '@/theme/metrics';
-import { gradesOnSale } from '@domain/schedule/offers';
-import { businessDayAt, openingOn } from '@domain/venue/hours';
+import { palette, tones } from '@/theme/palette';
+import type { Loadable } from '@/utils/loadable';
+import type { Venue } from '@domain/records/venue';
+import { listingOf, type Listing } from '@domain/venue/listing';
+import { shutAt } from '@domain/venue/vacancy';
 import phone from '@iconify-icons/mdi/phone';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import storeOff from '@iconify-icons/mdi/store-off-outline';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { BaysNow } from './BaysNow';
 
-export function VenueDetailScreen({ route }: StaticScreenProps<{ venueId: string }>) {
-  const { venueId } = route.params;
-  const { t, say } = useWording();
+function CallButton({ number }: { number: string }) {
+  const { t } = useWording();
+  return <Button kind="plain" icon={phone} label={t('venue.call')} onPress={() => dial(number)} />;
+}
+
+/** It can still be phoned, for the sake of bookings made before. */
+function HiddenVenue({ listing }: { listing: Listing }) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const findAnother = () => navigation.dispatch(StackActions.popTo('VenueSearch'));
+  return (
+    <PageFrame title={listing.name} corner={<CallButton number={listing.phone} />}>
+      <Vacant
+        icon={storeOff}
+        title={t('refusals.venue-hidden')}
+        detail={t('venue.hiddenDetail')}
+        action={{ label: t('venue.findAnother'), onPress: findAnother }}
+      />
+    </PageFrame>
+  );
+}
+
+function ShownVenue({ listing, source }: { listing: Listing; source: Loadable<Venue | null> }) {
+  const wording = useWording();
+  const { t } = wording;
   const navigation = useNavigation();
   const now = useNow();
-  const source = useVenue(venueId);
-  const venue = source.data;
-  const schedule = useSchedule(venueId, venue ? businessDayAt(venue, now) : null);
   const beginBooking = useBeginBooking();
-  if (!venue)
-    return (
-      <PageFrame>
-        <Loaded from={source}>{() => null}</Loaded>
-      </PageFrame>
-    );
+  const shut = shutAt(listing, now);
 
   function book() {
-    beginBooking(venueId);
-    navigation.navigate('BookTime', { venueId });
+    beginBooking(listing.id);
+    navigation.navigate('BookTime', { venueId: listing.id });
   }
   return (
     <PageFrame
-      title={venue.name}
-      lead={<Landscape crop="banner" seed={venue.id} style={{ height: 160, borderRadius: radius.card }} />}
-      corner={<Button kind="plain" icon={phone} label={t('venue.call')} onPress={() => dial(venue.phone)} />}
-      action={{ label: t('venue.book'), onPress: book, needsServer: true }}
+      corner={<CallButton number={listing.phone} />}
+      offlineNotice={null}
+      action={{ label: t('venue.book'), onPress: book, needsServer: true, disabled: !source.data }}
     >
-      <Words soft>
-        {[venue.address, say.period(openingOn(venue, businessDayAt(venue, now))), venue.phone].join('\n')}
-      </Words>
-      <Heading>{t('venue.baysNow')}</Heading>
-      <Loaded from={schedule}>{(taken) => <BayBoard bays={venue.bays} taken={taken} now={now} />}</Loaded>
-      <Heading>{t('venue.prices')}</Heading>
-      <Card gap="m">
-        {gradesOnSale(venue).map(({ grade, price }) => (
-          <Fact key={grade} label={t(`units.grades.${grade}`)} value={say.won(price)} />
-        ))}
-      </Card>
+      <VenueAlbum
+        venueId={listing.id}
+        photos={source.data?.photos ?? (listing.photo ? [listing.photo] : [])}
+      />
+      <Column gap="xs">
+        <Words size="title" role="heading" aria-level={1}>
+          {listing.name}
+        </Words>
+        <Words soft selectable>
+          {listing.address}
+        </Words>
+        <Row>
+          <Words bold color={shut ? tones.inUse.text : palette.green}>
+            {shut ? t(`venue.shut.${shut.kind}`) : t('venue.vacancy.open')}
+          </Words>
+          <Words soft>{hoursWords(wording, listing)}</Words>
+        </Row>
+      </Column>
+      <OfflineNotice />
+      <Loaded from={source} cards={2}>
+        {(venue) => (
+          <>
+            <BaysNow venue={venue} listing={listing} now={now} />
+            <Heading>{t('venue.prices')}</Heading>
+            <PriceTable venue={venue} />
+          </>
+        )}
+      </Loaded>
+      <Heading>{t('venue.about')}</Heading>
+      <VenueFacts listing={listing} now={now} onCall={() => dial(listing.phone)} />
     </PageFrame>
+  );
+}
+
+/** The stored listing shows at once, and offline; the rest follows from the live record. */
+export function VenueDetailScreen({ route }: StaticScreenProps<{ venueId: string }>) {
+  const { t } = useWording();
+  const source = useVenue(route.params.venueId);
+  const venue = source.data;
+  const stored = useStoredListing(route.params.venueId, venue === null);
+  const listing = venue === undefined ? stored : venue && listingOf(venue);
+  return (
+    <LoadedPage title={t('venue.detailTitle')} from={{ ...source, data: listing }}>
+      {(known) =>
+        venue?.hidden ? <HiddenVenue listing={known} /> : <ShownVenue listing={known} source={source} />
+      }
+    </LoadedPage>
   );
 }
