@@ -94,7 +94,7 @@ test('a sync cut off after the server stored the round is repeated, and the roun
   await tapStrokes(phone, Array(8).fill(4));
   await phone.tap('기록 저장하기');
   await expect.poll(() => totalsIn(stage)).toEqual([32]);
-  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 
   await phone.page.goto('/scores');
   await phone.sees('전송 대기');

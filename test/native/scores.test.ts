@@ -1,6 +1,6 @@
 import { Refusal } from '@domain/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sketchRound } from '../../dev/sample/rounds';
 import { backEnd } from './support/fakeBackEnd';
 import { member, openApp, sees, tap } from './support/openApp';
@@ -38,7 +38,7 @@ test.each([
 
 test('an edit outlasts a full phone and a refusal by the server', async () => {
   await openApp('/scores/round-0/card', { records: { rounds } });
-  await tap('버디');
+  fireEvent.press(await screen.findByLabelText('3타 버디'));
   await sees('합계 69타');
   const setItem = AsyncStorage.setItem.getMockImplementation();
   AsyncStorage.setItem.mockImplementation((key, value) =>

@@ -10,7 +10,7 @@ export function useDeleteAccount() {
   const { lastKnown } = useSession();
   const { mutate } = useMutation({
     mutationKey,
-    mutationFn: () => call('deleteAccount', {}),
+    mutationFn: () => call('deleteAccount', { confirmed: true }),
     onSuccess: () => lastKnown && leaveDeletedAccount(lastKnown.id),
   });
   const latest = useMutationState({ filters: { mutationKey } }).at(-1);

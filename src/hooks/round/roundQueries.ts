@@ -10,13 +10,14 @@ import { STORED } from '../stored';
 /** The same few documents, however many rounds there are. */
 async function readFirstPage(userId: string): Promise<ServerRounds> {
   const page = latestRoundsOf(userId);
+  const reading = readRecords(page);
   const [latest, count, ...notable] = await Promise.all([
-    readRecords(page),
-    countRounds(userId),
+    reading,
+    reading.then(({ length }) => (length === page.limit ? countRounds(userId) : null)),
     readRecords(latestFullRoundsOf(userId)),
     readRecords(bestFullRoundsOf(userId)),
   ]);
-  return { latest, overall: latest.length === page.limit ? { count, notable: notable.flat() } : null };
+  return { latest, overall: count === null ? null : { count, notable: notable.flat() } };
 }
 
 export const serverRoundsQuery = (userId: string) =>

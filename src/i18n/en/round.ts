@@ -73,6 +73,7 @@ export const round: Translation<typeof ko.round> = {
   confirmDiscard: 'Yes, discard',
 
   saved: 'Round saved.',
+  toStats: 'See my scores',
   newBest: 'A new best! Well played',
   rows: { hole: 'Hole', par: 'Par', strokes: 'You' },
   results: { under: 'Under par: {{count}}', even: 'Par: {{count}}', over: 'Over par: {{count}}' },

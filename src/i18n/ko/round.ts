@@ -67,6 +67,7 @@ export const round = {
   confirmDiscard: '네, 버릴게요',
 
   saved: '기록을 저장했어요.',
+  toStats: '내 기록 보기',
   newBest: '새 최고 기록! 축하해요',
   rows: { hole: '홀', par: '파', strokes: '타수' },
   results: { under: '언더 {{count}}홀', even: '파 {{count}}홀', over: '오버 {{count}}홀' },

@@ -23,7 +23,7 @@ import { holesOf, tallyOf } from '@domain/round/draft';
 import checkCircle from '@iconify-icons/mdi/check-circle';
 import bin from '@iconify-icons/mdi/delete-outline';
 import pencil from '@iconify-icons/mdi/pencil';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
 type News = 'saved' | 'best';
@@ -56,6 +56,9 @@ function SavedRound({ round, news }: { round: Round; news?: News }) {
         )
       }
       offlineNotice={t(isUnsent ? 'round.waitingDetail' : 'round.offline')}
+      action={
+        news && { label: t('round.toStats'), onPress: () => navigation.dispatch(StackActions.popTo('Stats')) }
+      }
     >
       {news === 'best' && <NewBest />}
       {news === 'saved' && <Callout icon={checkCircle}>{t('round.saved')}</Callout>}
