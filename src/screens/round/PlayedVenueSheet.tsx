@@ -5,7 +5,7 @@ import { Words } from '@/components/controls/Words';
 import { Loaded } from '@/components/layout/Loaded';
 import { Sheet } from '@/components/layout/Sheet';
 import { useLogbook } from '@/hooks/round/useLogbook';
-import { useVenues } from '@/hooks/venue/useVenues';
+import { useVenueSearch } from '@/hooks/venue/useVenueSearch';
 import { useWording } from '@/i18n/useWording';
 import type { Outing } from '@domain/round/draft';
 import magnify from '@iconify-icons/mdi/magnify';
@@ -24,7 +24,7 @@ interface PlayedVenueSheetProps {
 export function PlayedVenueSheet({ selected, onSelect, onClose }: PlayedVenueSheetProps) {
   const { t } = useWording();
   const [typed, setTyped] = useState('');
-  const venues = useVenues();
+  const venues = useVenueSearch(typed);
   const { known } = useLogbook();
   const familiar = new Map(
     [selected, ...known].flatMap((place) => (place.venueId ? [[place.venueId, place]] : [])),
@@ -44,16 +44,15 @@ export function PlayedVenueSheet({ selected, onSelect, onClose }: PlayedVenueShe
       <Field label={t('round.searchVenue')} icon={magnify} autoCorrect={false} onChangeText={setTyped} />
       {typed.trim() ? (
         <Loaded from={venues} cards={1}>
-          {(all) => {
-            const found = all
-              .filter(({ name, address }) => `${name} ${address}`.includes(typed.trim()))
-              .slice(0, MOST_SHOWN);
-            return found.length > 0 ? (
-              found.map(({ id, name, address }) => option({ venueId: id, venueName: name }, address))
+          {(found) =>
+            found.length > 0 ? (
+              found
+                .slice(0, MOST_SHOWN)
+                .map(({ id, listing }) => option({ venueId: id, venueName: listing.name }, listing.address))
             ) : (
               <Words soft>{t('round.noVenueFound')}</Words>
-            );
-          }}
+            )
+          }
         </Loaded>
       ) : (
         [...familiar.values()].slice(0, MOST_SHOWN).map((place) => option(place))
