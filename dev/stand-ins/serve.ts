@@ -1,5 +1,7 @@
 // The HTTP side of the stand-ins, and of the dev panel.
+import type { Return } from '@functions/payments/gateway';
 import type { Server } from '@functions/server';
+import { readRecord } from '@functions/store/reads';
 import { sweep } from '@functions/sweep/sweep';
 import cors from 'cors';
 import express from 'express';
@@ -8,6 +10,10 @@ import { ports } from '../stack/environment';
 import { listen } from '../stack/listen';
 import { movableClock } from './clock';
 import type { Delivery, DeliveryFeed } from './deliveries';
+import { answerCheckout } from './payments/answerCheckout';
+import { cardServer } from './payments/cardServer';
+import { kakaoPayServer } from './payments/kakaoPayServer';
+import { createTill } from './payments/till';
 
 export function serveStandIns(server: Server) {
   const deliveries: Delivery[] = [];
@@ -36,6 +42,17 @@ export function serveStandIns(server: Server) {
   });
   app.get('/photos/:venue/:scene.svg', ({ params }, response) => {
     response.type('svg').send(drawVenuePhoto(Number(params.venue), Number(params.scene)));
+  });
+
+  app.use('/kakaopay', kakaoPayServer(createTill(movableClock)));
+  app.use('/card', cardServer(createTill(movableClock)));
+  // Plays the player's browser for the dev Billing.
+  app.post('/payments/:id/answer', async (request, response) => {
+    const payment = await readRecord(server, 'payments', request.params.id);
+    if (!payment) return void response.sendStatus(404);
+    const { how } = request.body as { how: Return };
+    await fetch(await answerCheckout(payment.checkoutUrl, how), { redirect: 'manual' });
+    response.json({});
   });
 
   return listen(app, ports.standIns);

@@ -6,6 +6,7 @@ import { DEV_PROJECT } from '../ports';
 import { stayOnLoopback, urls } from '../stack/environment';
 import { movableClock } from './clock';
 import type { Delivery } from './deliveries';
+import { standInGateways } from './payments/gateways';
 
 async function deliver(delivery: Delivery) {
   await fetch(`${urls.standIns}/deliveries`, {
@@ -22,7 +23,7 @@ export const standInServices: Services = {
   addresses: { functions: () => urls.functions, webApp: () => urls.app },
   sms: { send: (phone, text) => deliver({ kind: 'sms', phone, text }) },
   push: { send: (tokens, notice) => deliver({ kind: 'push', tokens, notice }) },
-  gateways: {},
+  gateways: standInGateways(urls.standIns),
 };
 
 /** The server's code in this process, against the emulators. */

@@ -54,3 +54,9 @@ export const lastDayOnReturn = (lastDay: Day, today: Day, booking: Booking): Day
   booking.cancellation?.by === 'venue' && lastDay < today
     ? shiftDay(today, VENUE_CANCEL_GRACE_DAYS)
     : lastDay;
+
+/** A number of points as people type it: "1,000 P" too. Null unless it is a whole number. */
+export function parsePoints(typed: string) {
+  const digits = /^(\d{1,9})(?:p|원|점|포인트)?$/i.exec(typed.normalize('NFKC').replace(/[\s,]/g, ''))?.[1];
+  return digits === undefined ? null : Number(digits);
+}

@@ -3,6 +3,7 @@ import type { Reason } from '@domain/calls/reasons';
 import { reasonOf } from '@domain/refusal';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { checkOutOnArrival } from '../payment/useCheckout';
 import { useCall } from '../useCall';
 import { useBookingDraft } from './useBookingDraft';
 import type { BookingPlan } from './useBookingPlan';
@@ -44,10 +45,10 @@ export function useConfirmBooking({ id, venue, request }: BookingPlan) {
 
   async function confirm(tender: Tender) {
     const answer = await run({ id, venueId: venue.id, ...request, ...tender });
-    if (!answer) return undefined;
+    if (!answer) return;
     client.setQueryData(['bookings', id], answer.booking);
+    if (tender.cashMethod !== 'onSite') checkOutOnArrival(id, tender.cashMethod);
     showResult();
-    return answer.booking;
   }
   return { confirm, ...state };
 }

@@ -1,38 +1,65 @@
 import { CancelTerms } from '@/components/booking/CancelTerms';
-import { OptionRow } from '@/components/controls/OptionRow';
+import { Callout } from '@/components/controls/Callout';
 import { Problem } from '@/components/controls/Problem';
 import { Fact } from '@/components/layout/Fact';
 import { PageFrame } from '@/components/layout/PageFrame';
+import { MethodChoices } from '@/components/payment/MethodChoices';
+import { PriceLines } from '@/components/payment/PriceLines';
 import type { BookingPlan } from '@/hooks/booking/useBookingPlan';
 import { useConfirmBooking } from '@/hooks/booking/useConfirmBooking';
+import { useTender, type Tender } from '@/hooks/payment/useTender';
 import { useWording } from '@/i18n/useWording';
-import { quote } from '@domain/money/price';
+import checkCircle from '@iconify-icons/mdi/check-circle';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { WithPlan } from '../booking/WithPlan';
+import { BenefitPickers } from './BenefitPickers';
 
 function PaymentStep(plan: BookingPlan) {
   const { t, say } = useWording();
   const { request, pricePerGame, now } = plan;
   const { confirm, busy, error } = useConfirmBooking(plan);
-  const price = quote({ pricePerGame, games: request.games });
+  const liveTender = useTender(plan);
+  // The wallet shows what was taken before the answer arrives, which would make the total jump.
+  const [sent, setSent] = useState<Tender | null>(null);
+  const tender = busy && sent ? sent : liveTender;
+  const { methods, cashMethod, couponId, passId, price, pick } = tender;
+  const paysCash = price.total > 0;
+
+  function send() {
+    setSent(tender);
+    return confirm({ cashMethod, couponId, passId, points: price.pointsUsed, expectedTotal: price.total });
+  }
   return (
     <PageFrame
       title={t('payment.title')}
       corner={t('payment.caption')}
       footer={<Problem error={error} />}
-      summary={<Fact total label={t('payment.dueAtVenue')} value={say.won(price.total)} />}
+      summary={
+        <Fact
+          total
+          label={t(paysCash && cashMethod === 'onSite' ? 'payment.dueAtVenue' : 'payment.dueNow')}
+          value={say.won(price.total)}
+        />
+      }
       action={{
-        label: t('payment.confirm'),
-        onPress: () => confirm({ cashMethod: 'onSite', expectedTotal: price.total }),
+        label: t(paysCash && cashMethod !== 'onSite' ? 'payment.pay' : 'payment.confirm'),
+        onPress: send,
         busy,
         needsServer: true,
       }}
     >
-      <OptionRow label={t('payment.onSite')} value={t('payment.noCard')} selected onPress={() => {}} />
-      <Fact
-        label={t('booking.priceLine', { price: say.won(pricePerGame), games: say.games(request.games) })}
-        value={say.won(price.listPrice)}
-      />
+      {paysCash ? (
+        <MethodChoices
+          methods={methods}
+          selected={cashMethod}
+          onSelect={(method) => pick({ cashMethod: method })}
+        />
+      ) : (
+        <Callout icon={checkCircle}>{t('payment.nothingDue')}</Callout>
+      )}
+      <BenefitPickers tender={tender} />
+      <PriceLines price={{ ...price, pricePerGame, games: request.games }} />
       <CancelTerms start={request.start} now={now} />
     </PageFrame>
   );

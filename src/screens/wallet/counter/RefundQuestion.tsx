@@ -1,0 +1,37 @@
+import { AskFirst } from '@/components/layout/AskFirst';
+import { useCall } from '@/hooks/useCall';
+import { useWording } from '@/i18n/useWording';
+import { passRefundOf } from '@domain/money/passes';
+import type { Pass } from '@domain/records/wallet';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+interface RefundQuestionProps {
+  pass: Pass;
+  /** Is told what staff must now do about the money. */
+  onRefunded(instruction: string): void;
+  onClose(): void;
+}
+
+export function RefundQuestion({ pass, onRefunded, onClose }: RefundQuestionProps) {
+  const { t, say } = useWording();
+  const { run, busy, error } = useCall('refundPassAtCounter');
+  const [id] = useState(() => randomUUID());
+  const expectedAmount = passRefundOf(pass);
+  const instruction = t(pass.paymentId ? 'wallet.counter.refundOnline' : 'wallet.counter.refundInHand', {
+    amount: say.won(expectedAmount),
+  });
+
+  async function refund() {
+    if (await run({ id, passId: pass.id, expectedAmount })) onRefunded(instruction);
+  }
+  return (
+    <AskFirst
+      question={t('wallet.refundQuestion', { games: say.games(pass.gamesLeft) })}
+      consequence={instruction}
+      confirm={{ label: t('wallet.confirmRefund'), onPress: refund, busy, needsServer: true }}
+      error={error}
+      onClose={onClose}
+    />
+  );
+}
