@@ -11,7 +11,7 @@ export async function openPhone(context, member, { path = '/', devPanel = false 
   page.on('console', (message) => {
     // Refused calls and lost connections are logged by the browser and by Firestore, and tests cause both.
     const expected =
-      /Failed to load resource|@firebase\/firestore.*(transport errored|Could not reach)/s.test(
+      /Failed to load resource|@firebase\/firestore.*(transport errored|Could not reach|RestConnection RPC)/s.test(
         message.text(),
       );
     if (['error', 'warning'].includes(message.type()) && !expected) complaints.push(message.text());
