@@ -1,10 +1,19 @@
 // The stack, and the link to each of its screens.
 import { useSession } from '@/contexts/SessionContext';
+import { usePushMessages, usePushRegistration } from '@/hooks/notice/usePush';
 import { useWording } from '@/i18n/useWording';
+import { actionOpening } from '@/screens/notice/actionOpening';
 import { palette } from '@/theme/palette';
-import { createStaticNavigation, DefaultTheme, type StaticParamList } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  useNavigationContainerRef,
+  type ParamListBase,
+  type StaticParamList,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
+import { useState } from 'react';
 import { bookingRoutes } from './routes/booking';
 import { homeRoutes } from './routes/home';
 import { roundRoutes } from './routes/round';
@@ -57,15 +66,25 @@ declare global {
 const Navigation = createStaticNavigation(AppStack);
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
-export function AppNavigator() {
+function Screens() {
   const { t } = useWording();
-  // A link can only open a screen that exists, so it is read again when the session's stage changes.
+  const navigator = useNavigationContainerRef<ParamListBase>();
+  const [ready, setReady] = useState(false);
+  const canOpenNotices = useIsMember() && ready;
+  usePushMessages(canOpenNotices ? (notice) => navigator.dispatch(actionOpening(notice)) : null);
   return (
     <Navigation
-      key={useSession().stage}
+      ref={navigator}
+      onReady={() => setReady(true)}
       theme={theme}
       linking={{ enabled: true, prefixes: [createURL('/')] }}
       documentTitle={{ formatter: () => t('general.appName') }}
     />
   );
+}
+
+export function AppNavigator() {
+  usePushRegistration();
+  // A link can only open a screen that exists, so it is read again when the session's stage changes.
+  return <Screens key={useSession().stage} />;
 }

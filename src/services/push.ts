@@ -6,9 +6,10 @@ export interface PushMessage {
   opened: boolean;
 }
 
+/** How notices reach a device. Without one, they are only listed in the app. */
 export interface Push {
   /** This device's token, or null if the member declines notifications. */
   register(): Promise<string | null>;
-  /** Returns a function that stops listening. */
+  /** The first listener is also told of a tap that started the app. Returns a function that stops listening. */
   onMessage(listener: (message: PushMessage) => void): () => void;
 }

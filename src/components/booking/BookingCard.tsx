@@ -1,13 +1,22 @@
 import { useWording } from '@/i18n/useWording';
 import type { Booking } from '@domain/records/booking';
 import { dayOf } from '@domain/time';
+import { partyOf } from '@domain/together/party';
 import { Words } from '../controls/Words';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { StatusTag } from './StatusTag';
 
-export function BookingCard({ booking, onPress }: { booking: Booking; onPress(): void }) {
-  const { say } = useWording();
+interface BookingCardProps {
+  booking: Booking;
+  /** Whose list it is in. */
+  memberId: string;
+  onPress(): void;
+}
+
+export function BookingCard({ booking, memberId, onPress }: BookingCardProps) {
+  const { t, say } = useWording();
+  const others = partyOf(booking).filter(({ userId }) => userId !== memberId);
   return (
     <Card onPress={onPress}>
       <Row spread>
@@ -19,6 +28,11 @@ export function BookingCard({ booking, onPress }: { booking: Booking; onPress():
       <Words soft>
         {[say.bay(booking.bayLabel), say.games(booking.games), say.people(booking.headcount)].join(' · ')}
       </Words>
+      {others.length > 0 && (
+        <Words soft>
+          {t('together.inbox.with', { nicknames: others.map(({ nickname }) => nickname).join(', ') })}
+        </Words>
+      )}
     </Card>
   );
 }

@@ -3,7 +3,8 @@ import type { Translation } from '../translation';
 
 export const together: Translation<typeof ko.together> = {
   title: 'Play together',
-  offline: 'You are offline. Invitations and joins return when you reconnect.',
+  offline: 'You are offline. You can carry on when you reconnect.',
+  bayOf: { standard: 'Standard bay', premium: 'Premium bay', room: 'Room', VIP: 'VIP bay' },
   seatsLeft: '{{count}} seats left',
   seatsLeft_one: '1 seat left',
   noSeats: 'Full',
@@ -12,7 +13,6 @@ export const together: Translation<typeof ko.together> = {
     title: 'Who is playing',
     host: 'Host',
     me: 'You',
-    seated: 'Playing',
     leave: 'Leave this booking',
     leaveQuestion: 'Leave this booking?',
     leaveConsequence:
@@ -26,7 +26,8 @@ export const together: Translation<typeof ko.together> = {
   },
   invite: {
     title: 'Invite',
-    myParty: 'Your companions',
+    emptySeat: 'Empty seat',
+    invited: 'Invited',
     recent: 'Recent companions',
     search: 'Nickname, or last 4 digits of their phone',
     find: 'Find members',
@@ -48,7 +49,7 @@ export const together: Translation<typeof ko.together> = {
     share: 'Share the booking as text',
   },
   inbox: {
-    title: 'Invitations',
+    loadFailed: 'Your invitations did not load.',
     count: '{{count}} invitations',
     count_one: '1 invitation',
     from: '{{nickname}} invited you',
@@ -58,7 +59,6 @@ export const together: Translation<typeof ko.together> = {
     declineQuestion: 'Decline the invitation from {{nickname}}?',
     declineConsequence: 'We will tell them that you cannot come this time.',
     confirmDecline: 'Yes, decline',
-    bookedBy: 'Booked by {{nickname}}',
     with: 'With {{nicknames}}',
   },
   board: {
@@ -70,6 +70,7 @@ export const together: Translation<typeof ko.together> = {
     pickVenue: 'Pick a venue',
     venueSearch: 'Venue name or area',
     noVenue: 'No venue matches. Try another word.',
+    moreVenues: 'Search above for any other venue.',
     hostedBy: 'Host {{nickname}}',
     empty: 'No joins are open now',
     emptyDetail: 'Book a bay and open it as a join, and others can ask to play.',
@@ -78,13 +79,10 @@ export const together: Translation<typeof ko.together> = {
     showAll: 'Show all joins',
     noneMine: 'You are in no joins',
     noneMineDetail: 'Find one that suits you and ask to play.',
-    asked: 'Waiting for an answer',
-    joined: 'Joined',
   },
   join: {
     title: 'Join',
     open: 'Open a join',
-    view: 'See the join',
     openQuestion: 'Open this as a join?',
     openConsequence:
       'The date, time, venue and your nickname go on the Join board. Your phone number and booking code stay hidden. You decide who plays.',
@@ -100,11 +98,10 @@ export const together: Translation<typeof ko.together> = {
     withdraw: 'Withdraw request',
     withdrawQuestion: 'Withdraw your request?',
     withdrawConsequence: 'The host will no longer see it. You can ask again while there is a seat.',
-    refused: {
+    venue: 'About the venue',
+    shut: {
       declined: 'The host cannot take you this time.',
       removed: 'The host removed you from this join.',
-    },
-    unavailable: {
       full: 'This join is full. It opens again if someone leaves.',
       closed: 'This join is closed.',
     },

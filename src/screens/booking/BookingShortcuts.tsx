@@ -1,24 +1,32 @@
-// What can be done with a confirmed booking, on its result and its detail.
+// What can be done with a booking, and who is in it, on its result and its detail.
 import { Button } from '@/components/controls/Button';
 import { Callout } from '@/components/controls/Callout';
 import { Grid } from '@/components/layout/Grid';
+import { useMember } from '@/contexts/SessionContext';
 import { useBeginBooking } from '@/hooks/booking/useBookingDraft';
 import { useShareBooking } from '@/hooks/booking/useShareBooking';
 import { useNow } from '@/hooks/useNow';
 import { useWording } from '@/i18n/useWording';
 import type { Booking } from '@domain/records/booking';
+import { openSeatsOf, seatsCanChange } from '@domain/together/seats';
+import accountGroup from '@iconify-icons/mdi/account-group';
+import accountPlus from '@iconify-icons/mdi/account-plus';
+import chat from '@iconify-icons/mdi/chat';
 import plus from '@iconify-icons/mdi/plus';
 import shareVariant from '@iconify-icons/mdi/share-variant';
 import { useNavigation } from '@react-navigation/native';
+import { AskingButton } from '../together/AskingButton';
+import { Party } from '../together/Party';
 
 export function BookingShortcuts({ booking }: { booking: Booking }) {
   const { t } = useWording();
   const navigation = useNavigation();
-  const now = useNow();
   const beginBooking = useBeginBooking();
   const { share, copiedNotice } = useShareBooking(booking);
-  const { venueId, start, games, headcount, status } = booking;
-  if (status !== 'confirmed' && status !== 'checkedIn') return null;
+  const { id: bookingId, joinId, venueId, start, games, headcount, status } = booking;
+  const stands = status === 'confirmed' || status === 'checkedIn';
+  const upcoming = seatsCanChange(booking, useNow());
+  const fillsSeats = useMember().id === booking.userId && upcoming && headcount > 1;
 
   function bookAnotherBay() {
     beginBooking(venueId, { start, games, headcount });
@@ -26,13 +34,42 @@ export function BookingShortcuts({ booking }: { booking: Booking }) {
   }
   return (
     <>
-      <Grid columns={2} minWidth={165}>
-        <Button icon={shareVariant} label={t('booking.share')} onPress={share} />
-        {now < start && (
-          <Button icon={plus} label={t('booking.oneMoreBay')} onPress={bookAnotherBay} needsServer />
-        )}
-      </Grid>
+      {(stands || joinId !== null) && (
+        <Grid columns={stands ? 2 : 1} minWidth={165}>
+          {fillsSeats && (
+            <Button
+              icon={accountPlus}
+              label={t('together.invite.title')}
+              onPress={() => navigation.navigate('Invite', { bookingId })}
+              needsServer
+            />
+          )}
+          {fillsSeats && joinId === null && openSeatsOf(booking) > 0 && (
+            <AskingButton
+              button={{ icon: accountGroup, label: t('together.join.open') }}
+              question={t('together.join.openQuestion')}
+              consequence={t('together.join.openConsequence')}
+              confirm={{ kind: 'main', label: t('together.join.confirmOpen') }}
+              call="openJoin"
+              input={{ bookingId }}
+              onDone={(opened) => navigation.navigate('JoinDetail', { joinId: opened.joinId })}
+            />
+          )}
+          {joinId !== null && (
+            <Button
+              icon={chat}
+              label={t('together.chat.title')}
+              onPress={() => navigation.navigate('JoinChat', { joinId }, { pop: true })}
+            />
+          )}
+          {stands && <Button icon={shareVariant} label={t('booking.share')} onPress={share} />}
+          {upcoming && (
+            <Button icon={plus} label={t('booking.oneMoreBay')} onPress={bookAnotherBay} needsServer />
+          )}
+        </Grid>
+      )}
       {copiedNotice && <Callout>{copiedNotice}</Callout>}
+      {booking.companions.length > 0 && <Party booking={booking} />}
     </>
   );
 }

@@ -2,17 +2,20 @@ import { BookingCard } from '@/components/booking/BookingCard';
 import { Choice } from '@/components/controls/Choice';
 import { Grid } from '@/components/layout/Grid';
 import { ListFrame } from '@/components/layout/ListFrame';
+import { useMember } from '@/contexts/SessionContext';
 import { usePastBookings, useUpcomingBookings } from '@/hooks/booking/useBookings';
 import { useWording } from '@/i18n/useWording';
 import calendar from '@iconify-icons/mdi/calendar-check-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { InvitationInbox } from '../together/InvitationInbox';
 
 const LISTS = ['upcoming', 'past'] as const;
 
 export function MyBookingsScreen() {
   const { t } = useWording();
   const navigation = useNavigation();
+  const member = useMember();
   const [shown, setShown] = useState<(typeof LISTS)[number]>('upcoming');
   const lists = { upcoming: useUpcomingBookings(), past: usePastBookings() };
   return (
@@ -22,6 +25,7 @@ export function MyBookingsScreen() {
       renderItem={(booking) => (
         <BookingCard
           booking={booking}
+          memberId={member.id}
           onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
         />
       )}
@@ -32,6 +36,7 @@ export function MyBookingsScreen() {
         action: { label: t('home.findVenue'), onPress: () => navigation.navigate('VenueSearch') },
       }}
     >
+      <InvitationInbox />
       <Grid columns={2} minWidth={125}>
         {LISTS.map((list) => (
           <Choice

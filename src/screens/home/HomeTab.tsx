@@ -11,9 +11,12 @@ import { Row } from '@/components/layout/Row';
 import { useMember } from '@/contexts/SessionContext';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
 import { useLastBooking, useNextBooking } from '@/hooks/booking/useBookings';
+import { useUnreadCount } from '@/hooks/notice/useNotices';
+import { useInvitationInbox } from '@/hooks/together/useInvitations';
 import { useNow } from '@/hooks/useNow';
 import { useWording } from '@/i18n/useWording';
 import { palette } from '@/theme/palette';
+import bell from '@iconify-icons/mdi/bell';
 import calendarCheck from '@iconify-icons/mdi/calendar-check-outline';
 import chartLine from '@iconify-icons/mdi/chart-line';
 import cog from '@iconify-icons/mdi/cog';
@@ -30,6 +33,8 @@ export function HomeTab() {
   const now = useNow();
   const lastBooking = useLastBooking();
   const bookAgain = useBookAgain();
+  const unread = useUnreadCount();
+  const invitations = useInvitationInbox().data?.length ?? 0;
 
   return (
     <PageFrame
@@ -37,6 +42,14 @@ export function HomeTab() {
       titleColor={palette.green}
       corner={
         <Row>
+          <Button
+            kind="plain"
+            icon={bell}
+            label={t('home.notices')}
+            badge={unread}
+            spoken={unread && `${t('home.notices')}, ${t('notice.unread', { shown: unread })}`}
+            onPress={() => navigation.navigate('Notices')}
+          />
           <Button
             kind="plain"
             icon={cog}
@@ -84,6 +97,10 @@ export function HomeTab() {
         <Button
           icon={calendarCheck}
           label={t('home.myBookings')}
+          {...(invitations > 0 && {
+            badge: String(invitations),
+            spoken: `${t('home.myBookings')}, ${t('together.inbox.count', { count: invitations })}`,
+          })}
           onPress={() => navigation.navigate('MyBookings')}
         />
         <Button icon={chartLine} label={t('home.myScores')} onPress={() => navigation.navigate('Stats')} />
