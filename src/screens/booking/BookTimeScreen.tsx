@@ -6,6 +6,8 @@ import { TimePicker } from '@/components/booking/TimePicker';
 import { Words } from '@/components/controls/Words';
 import { Loaded } from '@/components/layout/Loaded';
 import { LoadedPage } from '@/components/layout/LoadedPage';
+import { PageFrame } from '@/components/layout/PageFrame';
+import { Vacant } from '@/components/layout/Vacant';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { useNow } from '@/hooks/useNow';
 import { useSchedule } from '@/hooks/venue/useSchedule';
@@ -92,7 +94,15 @@ export function BookTimeScreen({ route }: StaticScreenProps<{ venueId: string }>
   const { t } = useWording();
   return (
     <LoadedPage title={t('booking.whenTitle')} from={useVenue(route.params.venueId)}>
-      {(venue) => <TimeStep venue={venue} />}
+      {(venue) =>
+        venue.hidden ? (
+          <PageFrame title={venue.name}>
+            <Vacant title={t('refusals.venue-hidden')} detail={t('venue.hiddenDetail')} />
+          </PageFrame>
+        ) : (
+          <TimeStep venue={venue} />
+        )
+      }
     </LoadedPage>
   );
 }
