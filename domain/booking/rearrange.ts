@@ -1,6 +1,5 @@
 // How staff change a booking's bay, time or length. It keeps the rate and the minutes a game that it was made with.
 import type { BookingReason } from '../calls/booking';
-import type { Reason } from '../calls/reasons';
 import type { Booking } from '../records/booking';
 import type { BaySummary, Venue } from '../records/venue';
 import { refuse } from '../refusal';
@@ -25,6 +24,12 @@ interface Place {
 }
 
 export const mayRearrange = ({ status }: Booking) => status === 'confirmed' || status === 'checkedIn';
+
+/** The booking's own bay, then the others of its grade, then the rest. */
+export function likeliestBaysFirst({ bays }: Venue, { bayId, grade }: Booking) {
+  const likeness = (bay: BaySummary) => Number(bay.id === bayId) + Number(bay.grade === grade);
+  return [...bays].sort((a, b) => likeness(b) - likeness(a));
+}
 
 const placedAt = (booking: Booking, { bay, start }: Place): Booking => ({
   ...booking,
@@ -72,7 +77,7 @@ export const withOneMoreGame = (booking: Booking): Booking => ({
   paidAt: booking.pricePerGame > 0 ? null : booking.paidAt,
 });
 
-export function extraGameProblem(booking: Booking, { venue, taken, now }: Floor): Reason | null {
+export function extraGameProblem(booking: Booking, { venue, taken, now }: Floor) {
   if (!mayRearrange(booking)) return 'booking-moved-on';
   const extra = playPeriod(booking.end, 1, booking.minutesPerGame);
   if (extra.end > openingOn(venue, booking.day).end) return 'no-time-before-closing';

@@ -3,7 +3,7 @@ import type { Day, Instant } from '../time';
 
 const LIVE = ['pending', 'confirmed', 'checkedIn'];
 export const MOST_CONTACTS_SEARCHED = 1000;
-export const MOST_NEWS = 50;
+const MOST_NEWS = 50;
 
 export const venueBookingsOn = (venueId: string, day: Day) =>
   select('bookings', {

@@ -1,4 +1,5 @@
 // A bay that staff have taken out of use.
+import { spanOf } from '../booking/lifecycle';
 import type { Booking } from '../records/booking';
 import { dayOf, daysThrough, instantOf, overlaps, shiftDay, type Instant, type Period } from '../time';
 import { lastBookableDay } from './availability';
@@ -15,8 +16,6 @@ export const daysOfClosure = ({ start, end }: Period) => daysThrough(shiftDay(da
 export const latestClosureEnd = (now: Instant) => instantOf(shiftDay(lastBookableDay(now), 2));
 
 export function isUnderClosure(booking: Booking, taken: BaySpans, now: Instant) {
-  const closure = closureOf(taken, booking.bayId, now);
-  return (
-    closure !== null && overlaps(closure, { start: booking.seatedAt ?? booking.start, end: booking.end })
-  );
+  const [closure, span] = [closureOf(taken, booking.bayId, now), spanOf(booking)];
+  return closure !== null && span !== null && overlaps(closure, span);
 }

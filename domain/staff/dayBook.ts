@@ -1,13 +1,25 @@
 // A day's bookings as the counter reads them.
+import { checkInOpensAt } from '../booking/arrival';
 import { paidAtCounter } from '../booking/balance';
 import { dueAtCounter } from '../booking/counterMoney';
 import { isLive } from '../booking/lifecycle';
-import type { Booking, BookingStatus } from '../records/booking';
+import type { Booking, BookingContact, BookingStatus } from '../records/booking';
+import type { Instant } from '../time';
+
+/** A booking with who it is for. The contact is gone once its member has deleted their account. */
+export interface DeskEntry {
+  id: string;
+  booking: Booking;
+  contact: BookingContact | null;
+}
 
 const STANDING: BookingStatus[] = ['confirmed', 'checkedIn', 'completed'];
 
 export const counterRefundOwed = ({ counterRefundDue, refund }: Booking) =>
   counterRefundDue && refund ? refund.counter : 0;
+
+export const isAtCounterWithMoneyDue = (booking: Booking, now: Instant) =>
+  dueAtCounter(booking) > 0 && now >= checkInOpensAt(booking);
 
 /** Whether the counter has nothing left to do for it. */
 export const isFinished = (booking: Booking) =>

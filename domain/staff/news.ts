@@ -1,8 +1,10 @@
 import type { Booking } from '../records/booking';
+import type { Instant } from '../time';
 
-/** Whether a player has just booked or cancelled. Staff know of their own changes, and a hold was never a booking. */
-export function isNewsForStaff(before: Booking | null, { source, status, cancellation }: Booking) {
-  if (source !== 'app') return false;
-  if (!before || before.status === 'pending') return status === 'confirmed';
-  return before.status !== 'cancelled' && status === 'cancelled' && cancellation?.by !== 'venue';
+/** When a player last booked or cancelled it. Staff know of their own changes, and a hold was never a booking. */
+export function staffNewsTimeOf(before: Booking | null, booking: Booking, now: Instant): Instant | null {
+  const { source, status, cancellation } = booking;
+  if (source !== 'app' || cancellation?.by === 'venue') return null;
+  if (!before || before.status === 'pending') return status === 'confirmed' ? now : null;
+  return status === 'cancelled' && before.status !== 'cancelled' ? now : booking.staffNewsAt;
 }

@@ -7,7 +7,7 @@ import type { Booking } from '@domain/records/booking';
 import { refuse } from '@domain/refusal';
 import { daysTouchedBy } from '@domain/schedule/bayState';
 import { hasLapsed, isFreeDuring } from '@domain/schedule/spans';
-import { isNewsForStaff } from '@domain/staff/news';
+import { staffNewsTimeOf } from '@domain/staff/news';
 import { earliest, overlaps } from '@domain/time';
 import { isDeepStrictEqual } from 'node:util';
 import { announceBooking } from '../notices/announceBooking';
@@ -47,7 +47,7 @@ function withDerivedFields(
     scheduleDays: span ? daysTouchedBy(venue, span) : [],
     memberIds: [...(userId ? [userId] : []), ...booking.companions.map((companion) => companion.userId)],
     counterRefundDue: refund !== null && refund.counter > 0 && refund.counterSettledAt === null,
-    ...(isNewsForStaff(before, booking) && { staffNewsAt: now }),
+    staffNewsAt: staffNewsTimeOf(before, booking, now),
     remindAt,
     dueAt: earliest([remindAt, statusEndsAt(booking)]),
   };

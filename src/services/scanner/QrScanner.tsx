@@ -1,0 +1,1 @@
+export { QrCamera as QrScanner } from './QrCamera';

@@ -1,0 +1,110 @@
+import { counterOf } from '../../dev/sample/counter';
+import { stageAt } from '../../dev/sample/stage';
+import { tapping } from '../e2e/support/steps';
+import { at } from '../support/stack';
+
+export async function prepare({ stage, staff, home }) {
+  const counter = counterOf(stage, staff, home);
+  await counter.closeBay(home.bays[3], at('18:00'));
+
+  const grand = await stage.addVenue({
+    name: '수성못 푸른 소나무 프리미엄 스크린 파크골프 아카데미 본점',
+    grades: ['VIP', 'VIP', 'VIP'],
+    pricePerGame: { VIP: 250_000 },
+    lat: 33.2,
+    lon: 126.3,
+  });
+  const manager = await stage.addMember({ nickname: '열두글자별명을가진직원님', staffVenueId: grand.id });
+  const morning = counterOf(stageAt(stage, at('09:00')), manager, grand);
+  const club = {
+    grade: 'VIP',
+    games: 6,
+    headcount: 4,
+    name: '수성구 푸른솔 파크골프 동호회 총무',
+    phone: '053-000-7788',
+  };
+  await morning.cancel(await morning.markPaid(await morning.book(at('18:00'), club)));
+  return {
+    manager,
+    late: await morning.book(at('13:40'), club),
+    due: await morning.book(at('14:20'), club),
+    arriving: await morning.book(at('14:20'), { grade: 'VIP', name: '김말순' }),
+  };
+}
+
+const staffPath = (path) => () => `/staff${path}`;
+const ofStaff = (scene) => ({ as: 'staff', ...scene });
+const dueBooking = ({ due }) => `/staff/bookings/${due.id}`;
+
+export const scenes = [
+  { name: 'desk', route: 'StaffDesk', path: staffPath(''), states: true },
+  { name: 'bay', route: 'StaffDesk', path: staffPath(''), act: tapping(/^1번 타석/) },
+  {
+    name: 'payment',
+    route: 'StaffDesk',
+    as: 'manager',
+    path: staffPath(''),
+    act: tapping('1,500,000원 받았어요'),
+  },
+  {
+    name: 'empty-day',
+    route: 'StaffDesk',
+    as: 'manager',
+    path: staffPath(''),
+    act: tapping('날짜', /^내일/),
+  },
+  { name: 'code', route: 'StaffCheckIn', path: staffPath('/check-in'), act: tapping(...'4829') },
+  {
+    name: 'arrived',
+    route: 'StaffCheckIn',
+    as: 'manager',
+    path: staffPath('/check-in'),
+    async act(phone, { arriving }) {
+      await tapping(...arriving.code, '도착 확인하기')(phone);
+      await phone.sees('도착을 확인했어요');
+    },
+  },
+  {
+    name: 'phone-booking',
+    route: 'StaffPhoneBooking',
+    path: staffPath('/phone-booking'),
+    act: tapping('4시'),
+  },
+  { name: 'walk-in', route: 'StaffWalkIn', path: staffPath('/walk-in') },
+  { name: 'booking', route: 'StaffBooking', as: 'manager', path: dueBooking, states: true },
+  {
+    name: 'cancel',
+    route: 'StaffBooking',
+    as: 'manager',
+    path: dueBooking,
+    act: tapping('예약 취소하기', '기기 고장'),
+  },
+  {
+    name: 'late',
+    route: 'StaffBooking',
+    as: 'manager',
+    path: ({ late }) => `/staff/bookings/${late.id}`,
+    act: tapping('늦게 온 손님 받기'),
+  },
+  { name: 'move', route: 'StaffMove', as: 'manager', path: (set) => `${dueBooking(set)}/move` },
+  {
+    name: 'close-bay',
+    route: 'StaffCloseBay',
+    path: ({ home }) => `/staff/bays/${home.bays[0].id}/close`,
+    act: tapping('2시간'),
+  },
+  {
+    name: 'search',
+    route: 'StaffSearch',
+    path: staffPath('/search'),
+    async act(phone) {
+      await phone.field(/^예약번호/).fill('순');
+      await phone.sees('순자 (1234)');
+    },
+  },
+  { name: 'news', route: 'StaffNews', path: staffPath('/news') },
+  { name: 'refunds', route: 'StaffRefunds', as: 'manager', path: staffPath('/refunds'), states: true },
+  { name: 'totals', route: 'StaffTotals', path: staffPath('/totals'), states: true },
+  { name: 'settings', route: 'StaffSettings', path: staffPath('/settings') },
+  { name: 'hours', route: 'StaffSettings', path: staffPath('/settings'), act: tapping(/^영업시간/) },
+].map(ofStaff);
