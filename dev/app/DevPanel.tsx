@@ -7,6 +7,7 @@ import { TEST_LOGINS } from '../sample/logins';
 import { PanelRow } from './PanelRow';
 import { askStandIns, signInAs } from './stack';
 import { nextPurchase } from './stand-ins/billing';
+import { TestPushRow } from './TestPushRow';
 
 const CLOCK_STEPS = { '+3분': 3 * MINUTE, '+15분': 15 * MINUTE, '+1시간': HOUR, '+1일': DAY };
 const PURCHASES = { 성공: 'approved', 실패: 'declined', 취소: 'left' } as const;
@@ -45,6 +46,7 @@ export function DevPanel() {
               onPress: () => nextPurchase.setState({ how }),
             }))}
           />
+          <TestPushRow />
         </>
       )}
     </>
