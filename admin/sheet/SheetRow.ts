@@ -17,7 +17,7 @@ export class SheetRow {
   constructor(
     readonly place: string,
     private readonly header: Header,
-    private readonly cells: Cell[],
+    readonly cells: Cell[],
   ) {}
 
   /** A separator inside an unquoted value has pushed the last cells past the header. */

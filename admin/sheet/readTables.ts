@@ -13,6 +13,8 @@ export const MAX_VENUES = 20_000;
 const MAX_MEGABYTES = 20;
 /** Reading stops here, which leaves room for a title and some empty rows. */
 const MAX_ROWS = MAX_VENUES + 1000;
+/** One stray format can make a worksheet 16,384 columns wide. */
+const MAX_COLUMNS = 200;
 
 export interface Table {
   /** The worksheet's name, in a workbook of several. */
@@ -51,7 +53,7 @@ function cellOf(value: CellValue): Cell {
 function rowsOf(worksheet: Worksheet) {
   const { rowCount, columnCount } = worksheet;
   return Array.from({ length: rowCount }, (_, row) =>
-    Array.from({ length: columnCount }, (_, column) => {
+    Array.from({ length: Math.min(columnCount, MAX_COLUMNS) }, (_, column) => {
       const cell = worksheet.findCell(row + 1, column + 1);
       return cellOf(cell?.result ?? cell?.value);
     }),

@@ -4,12 +4,15 @@ import { GAME_MINUTES, GAME_PRICE } from '@domain/staff/venueSettings';
 import { readClockTime, readClosingTime } from '../typed/clockTime';
 import { readPhotos, readVenuePhone } from '../typed/contact';
 import { MINUTES, PIECES, readDegrees, readWholeNumber, WON } from '../typed/numbers';
-import { isEmpty, readText, saysNone, type Cell } from '../typed/text';
+import { compactOf, isEmpty, readText, saysNone, type Cell } from '../typed/text';
 import { readDaysOff } from '../typed/weekdays';
+import { readCode } from '../venues/venueCode';
 import { isInKorea } from './korea';
 import type { SheetRow } from './SheetRow';
 
 const USUAL_MINUTES_PER_GAME = 15;
+/** Rows of totals, units or notes leave all of these empty. */
+const VENUES_ONLY = ['address', 'phone', 'openTime', 'closeTime'] as const;
 const BAYS_OF_A_GRADE = { min: 0, max: 50 };
 
 export interface SheetVenue
@@ -17,6 +20,8 @@ export interface SheetVenue
   code: string;
   bayCounts: Partial<Record<Grade, number>>;
 }
+
+const isTotalsLabel = (cell: Cell) => /^([합총소]?계|총합계?|(sub)?total)$/.test(compactOf(cell));
 
 const readBayCount = (cell: Cell) => (saysNone(cell) ? 0 : readWholeNumber(BAYS_OF_A_GRADE, PIECES)(cell));
 const readGameMinutes = (cell: Cell) =>
@@ -56,10 +61,18 @@ function gradesOf(row: SheetRow) {
   return grades;
 }
 
-/** Null when the row has problems, which it then holds. */
+/** Null for a row of totals, and when the row has problems, which it then holds. */
 export function venueOfRow(row: SheetRow): SheetVenue | null {
+  if (VENUES_ONLY.every((column) => saysNone(row.cell(column)) || isTotalsLabel(row.cell(column)))) {
+    if (!row.cells.some(isTotalsLabel)) {
+      row.problems.push(
+        `${row.place} has no address, phone or hours. Fill them in or, if it is a note, delete it.`,
+      );
+    }
+    return null;
+  }
   const venue: { [Field in keyof SheetVenue]: SheetVenue[Field] | undefined } = {
-    code: row.read('code', readText(64)),
+    code: row.read('code', readCode),
     name: row.read('name', readText(60)),
     address: row.read('address', readText(200)),
     ...pointOf(row),

@@ -23,5 +23,7 @@ export const readWholeNumber =
 
 export function readDegrees(cell: Cell) {
   const degrees = numberIn(cell, /°? ?[ne]?$/i);
-  return Math.abs(degrees) <= 180 ? degrees : complain('is not in decimal degrees, such as 35.8582');
+  return Math.abs(degrees) <= 180
+    ? degrees
+    : complain('is not in decimal degrees with a point, such as 35.8582');
 }

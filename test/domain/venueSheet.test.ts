@@ -43,6 +43,7 @@ describe('a sheet as offices save it', () => {
       unparse([[...HEADER, '비고'].reverse(), [...ROW, '새\n매장'].reverse()]),
     ],
     ['English headers in CP949', encode(`${ENGLISH}\n${unparse([ROW])}`, 'cp949')],
+    ['a row of totals', unparse([HEADER, ROW, ['합 계', '1곳', '', '', '', '', '', '', '', '', 2]])],
     ['the header repeated for printing', unparse([HEADER, ROW, HEADER])],
   ])('%s', async (_form, contents) => {
     expect(await readVenueSheet(file(contents))).toEqual([READ]);
@@ -166,6 +167,8 @@ describe('a bad row is named with its row, column and cause', () => {
     [{ '일반 타석': 2.5 }, '일반 타석: "2.5" is not a whole number'],
     [{ '일반 타석': 0, '프리미엄 타석': 0 }, '일반 타석: "0" leaves the venue with no bay'],
     [{ 매장코드: '대구-솔밭 ' }, '매장코드: "대구-솔밭" is a repeated code. Row 3 has it too'],
+    [{ 매장코드: '01월 02일' }, '매장코드: "01월 02일" was rewritten by the spreadsheet'],
+    [{ 매장코드: '1.23E+11' }, '매장코드: "1.23E+11" was rewritten by the spreadsheet'],
     [{ 매장명: '' }, '매장명: it is empty'],
     [{ 매장명: '#N/A' }, '매장명: "#N/A" is a spreadsheet error'],
     [{ 매장명: '\u001b[31m솔밭' }, '매장명: "\\u001b[31m솔밭" holds a damaged or control character'],
@@ -213,6 +216,7 @@ describe('a bad file is refused with its cause', () => {
     ['Row 1: the header lacks 룸 타석 (room bays)', () => file(PLAIN.replace('룸 타석', '방 타석'))],
     ['Row 1: the header repeats 전화 (phone)', () => file(PLAIN.replace('사진', '사진,전화번호'))],
     ['Row 2 has more cells than the header', () => file(PLAIN.replace('"7,000원"', '7,000원'))],
+    ['Row 3 has no address, phone or hours', () => file(`${PLAIN}\r\n※ 부가세 포함`)],
     ['Row 3: Quoted field unterminated', () => file(`${PLAIN}\r\n"cut short`)],
     ['The workbook cannot be opened', () => file(PLAIN, 'xlsx')],
     ['Save the sheet as .xlsx or .csv', () => file(PLAIN, 'xls')],

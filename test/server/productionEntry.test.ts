@@ -25,10 +25,15 @@ test('no call is answered while a setting is missing', async () => {
   await expect(startWith({}).call('describeService')).rejects.toThrow('CODE_SECRET is missing');
 });
 
-test('as it ships, it offers no online payment and no sign-in', async () => {
+test('as it ships, it offers no online payment and no sign-in, and logs why', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
   const { call } = startWith({ CODE_SECRET, KAKAOPAY_SECRET_KEY: 'none', KAKAOPAY_CID: '' });
   expect(await call('describeService')).toMatchObject({ providers: [] });
   await expect(call('requestCode', { phone: '010-0000-0001' })).rejects.toThrow('sms-unavailable');
+  expect(JSON.parse(logged.mock.calls[0][0])).toEqual({
+    severity: 'ERROR',
+    message: expect.stringContaining('no SMS sender'),
+  });
 });
 
 test('KakaoPay is offered once it has a merchant code and a key', async () => {
