@@ -1,4 +1,5 @@
 // What a map shows, in the Web Mercator zoom levels that every map shares.
+import metresBetween from 'haversine-distance';
 import type { Point } from './regions';
 
 export const FARTHEST_ZOOM = 6;
@@ -64,4 +65,14 @@ export function cameraOver(points: Point[], map: Extent, pin: Extent, closest: n
   );
   const zoom = Math.max(Math.min(Math.floor(Math.log2(scale)), closest), FARTHEST_ZOOM);
   return { ...fromPixels(across.middle, up.middle + pin.height / 3 / 2 ** zoom, 0), zoom };
+}
+
+const LONGEST_SCALE = 120;
+
+/** A round distance that is about a thumb long on this view, and its width. */
+export function scaleOf({ lat, zoom }: MapCamera) {
+  const longest = metresBetween({ lat, lon: 0 }, { lat, lon: degreesAcross(LONGEST_SCALE, zoom) });
+  const unit = 10 ** Math.floor(Math.log10(longest));
+  const metres = [5 * unit, 2 * unit].find((round) => round <= longest) ?? unit;
+  return { metres, width: (LONGEST_SCALE * metres) / longest };
 }

@@ -7,6 +7,7 @@ export const mapColors = {
   land: '#EDF5E4',
   abroad: '#E9ECE7',
   border: '#7DB98A',
+  ring: '#4FA86B',
   here: '#0A3F94',
 } as const;
 

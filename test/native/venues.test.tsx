@@ -129,3 +129,14 @@ test('a stored directory opens whole, and one with a part missing or cut short s
     expect(await loadDirectory(member.id)).toEqual(EMPTY_DIRECTORY);
   }
 });
+
+test('a venue that was deleted outright leaves the list once it is opened', async () => {
+  const venues = [{ ...venue, updatedAt: 0 }];
+  await openApp('/venues', { records: { venues } });
+  await sees(venue.name);
+  venues.pop();
+  await tap(venue.name);
+  await sees('찾으시는 내용이 없어요');
+  await tap('뒤로');
+  await sees('아직 매장이 없어요');
+});

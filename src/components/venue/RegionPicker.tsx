@@ -2,7 +2,7 @@
 import { useWording } from '@/i18n/useWording';
 import { PROVINCES, type PlaceName, type Province, type Region } from '@domain/venue/regions';
 import chevronLeft from '@iconify-icons/mdi/chevron-left';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '../controls/Button';
 import { Choice } from '../controls/Choice';
@@ -12,7 +12,7 @@ import { Row } from '../layout/Row';
 import { placeWords } from './venueWords';
 
 /** Roughly what a bold label and its tile's border take at the usual text size. */
-const tileWidthFor = (label: string) => label.length * (/[가-힣]/.test(label) ? 19 : 11) + 16;
+const tileWidthFor = (label: string) => label.length * (/[가-힣]/.test(label) ? 18 : 11) + 10;
 
 interface TilesProps<Place> {
   places: Place[];
@@ -40,9 +40,12 @@ function Tiles<Place extends PlaceName>({ places, isSelected, onPick }: TilesPro
 interface RegionPickerProps {
   selected: Region | null;
   onChoose(region: Region): void;
+  /** Around the provinces. The districts stand alone. */
+  above: ReactNode;
+  below: ReactNode;
 }
 
-export function RegionPicker({ selected, onChoose }: RegionPickerProps) {
+export function RegionPicker({ selected, onChoose, above, below }: RegionPickerProps) {
   const wording = useWording();
   const { t } = wording;
   const [province, setProvince] = useState<Province | null>(null);
@@ -59,12 +62,14 @@ export function RegionPicker({ selected, onChoose }: RegionPickerProps) {
   if (!province)
     return (
       <>
+        {above}
         <Heading>{t('venue.place.pickRegion')}</Heading>
         <Tiles
           places={PROVINCES}
           isSelected={({ name }) => name === selected?.province.name}
           onPick={enter}
         />
+        {below}
       </>
     );
   return (

@@ -31,18 +31,22 @@ export function VenueAlbum({ venueId, photos }: { venueId: string; photos: strin
             <Tag tone="card">{`${shown + 1} / ${count}`}</Tag>
           </View>
           <Row spread>
-            <Button
-              icon={chevronLeft}
-              label={t('venue.previous')}
-              spoken={t('venue.previousPhoto')}
-              onPress={() => turn(-1)}
-            />
-            <Button
-              trailingIcon={chevronRight}
-              label={t('general.next')}
-              spoken={t('venue.nextPhoto')}
-              onPress={() => turn(1)}
-            />
+            <View style={styles.turn}>
+              <Button
+                icon={chevronLeft}
+                label={t('venue.previous')}
+                spoken={t('venue.previousPhoto')}
+                onPress={() => turn(-1)}
+              />
+            </View>
+            <View style={styles.turn}>
+              <Button
+                trailingIcon={chevronRight}
+                label={t('general.next')}
+                spoken={t('venue.nextPhoto')}
+                onPress={() => turn(1)}
+              />
+            </View>
           </Row>
         </>
       )}
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  turn: { minWidth: 104 },
   tall: { minHeight: 196 },
   counter: { alignSelf: 'flex-end', margin: space.xs },
 });

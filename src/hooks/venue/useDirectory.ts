@@ -60,5 +60,10 @@ export function useStoredListing(venueId: string, gone: boolean) {
     client.setQueryData(directoryOf(uid).queryKey, without);
     void storeDirectory(uid, without, directory);
   }, [client, uid, gone, directory, listing]);
+  // If the venue is listed again, a remembered "gone" must not drop it a second time.
+  useEffect(
+    () => (gone ? () => client.removeQueries({ queryKey: ['venues', venueId] }) : undefined),
+    [client, gone, venueId],
+  );
   return gone ? undefined : listing;
 }

@@ -15,7 +15,7 @@ import { useMemo, useState } from 'react';
 import type { Place } from './usePlace';
 
 const NEIGHBOURHOOD_ZOOM = 13;
-const NEAREST_FRAMED = 3;
+const NEAREST_FRAMED = 5;
 /** In metres. Framing a venue much farther than the nearest would shrink the neighbourhood to a dot. */
 const WORTH_FRAMING = 10_000;
 

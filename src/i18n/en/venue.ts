@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const venue: Translation<typeof ko.venue> = {
   searchTitle: 'Find a venue',
   searchLabel: 'Venue name or area',
+  searchLabelShort: 'Name, area',
   list: 'List',
   found: '{{count}} venues found',
   found_one: '1 venue found',
@@ -89,7 +90,7 @@ export const venue: Translation<typeof ko.venue> = {
   baysNow: 'Bays now',
   shut: { opensLater: 'Opens later', closedForToday: 'After hours', dayOff: 'Day off' },
   reopens: 'Next open: {{moment}}. You can book now.',
-  boardAge: 'The connection is lost. This is from {{age}} ({{time}}).',
+  boardAge: 'As of {{age}} ({{time}}).',
   ages: { moment: 'a moment ago', minutes: '{{count}} min ago', hours: '{{count}} h ago' },
   prices: 'Price per game',
   priceNote: 'A game lasts {{minutes}} minutes. The price is for the bay, however many play.',

@@ -1,6 +1,7 @@
 export const venue = {
   searchTitle: '매장 찾기',
   searchLabel: '매장 이름이나 동네',
+  searchLabelShort: '이름, 동네',
   list: '목록',
   found: '매장 {{count}}곳을 찾았어요',
   clear: '지우기',
@@ -85,7 +86,7 @@ export const venue = {
   baysNow: '지금 타석',
   shut: { opensLater: '영업 전', closedForToday: '영업 끝', dayOff: '쉬는 날' },
   reopens: '{{moment}}에 열어요. 예약은 지금도 할 수 있어요.',
-  boardAge: '연결이 끊겨 {{age}}({{time}}) 모습이에요.',
+  boardAge: '{{age}}({{time}}) 모습이에요.',
   ages: { moment: '조금 전', minutes: '{{count}}분 전', hours: '{{count}}시간 전' },
   prices: '1게임 요금',
   priceNote: '1게임은 {{minutes}}분이고, 요금은 인원과 상관없이 타석마다 받아요.',

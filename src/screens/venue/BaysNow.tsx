@@ -1,6 +1,7 @@
 // The venue page's live bay board.
 import { Callout } from '@/components/controls/Callout';
 import { Tag } from '@/components/controls/Tag';
+import { Words } from '@/components/controls/Words';
 import { Heading } from '@/components/layout/Heading';
 import { Loaded } from '@/components/layout/Loaded';
 import { Row } from '@/components/layout/Row';
@@ -8,6 +9,7 @@ import { BayBoard } from '@/components/venue/BayBoard';
 import { TONE_OF_VACANCY, vacancyWords } from '@/components/venue/venueWords';
 import { useBayBoard } from '@/hooks/venue/useBayBoard';
 import { useWording, type Wording } from '@/i18n/useWording';
+import { tones } from '@/theme/palette';
 import type { Venue } from '@domain/records/venue';
 import { HOUR, MINUTE, type Instant } from '@domain/time';
 import type { Listing } from '@domain/venue/listing';
@@ -40,12 +42,12 @@ export function BaysNow({ venue, listing, now }: { venue: Venue; listing: Listin
         {(taken) => (
           <>
             {lastHeardAt !== null && (
-              <Callout tone="booked" icon={clock}>
+              <Words bold role="status" color={tones.booked.text}>
                 {t('venue.boardAge', {
                   age: ageWords(wording, now - lastHeardAt),
                   time: say.time(lastHeardAt),
                 })}
-              </Callout>
+              </Words>
             )}
             <BayBoard bays={venue.bays} taken={taken} now={lastHeardAt ?? now} shut={shut} />
           </>

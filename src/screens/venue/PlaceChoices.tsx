@@ -85,18 +85,18 @@ export function PlacePicker({ place, onPicked }: { place: Place; onPicked?(): vo
     place.chooseRegion(region);
     onPicked?.();
   }
+  const cause = failure && (
+    <Callout tone="booked" icon={mapMarkerOff}>
+      {t(`venue.place.troubles.${failure}`)}
+    </Callout>
+  );
   return (
-    <>
-      {failure ? (
-        <Callout tone="booked" icon={mapMarkerOff}>
-          {t(`venue.place.troubles.${failure}`)}
-        </Callout>
-      ) : (
-        locateButton
-      )}
-      <RegionPicker selected={place.region} onChoose={choose} />
-      {failure && locateButton}
-    </>
+    <RegionPicker
+      selected={place.region}
+      onChoose={choose}
+      above={cause ?? locateButton}
+      below={cause && locateButton}
+    />
   );
 }
 

@@ -66,7 +66,7 @@ function ShownVenue({ listing, source }: { listing: Listing; source: Loadable<Ve
     <PageFrame
       corner={<CallButton number={listing.phone} />}
       offlineNotice={null}
-      action={{ label: t('venue.book'), onPress: book, needsServer: true, disabled: !source.data }}
+      action={{ label: t('venue.book'), onPress: book, needsServer: true }}
     >
       <VenueAlbum
         venueId={listing.id}
@@ -81,7 +81,9 @@ function ShownVenue({ listing, source }: { listing: Listing; source: Loadable<Ve
         </Words>
         <Row>
           <Words bold color={shut ? tones.inUse.text : palette.green}>
-            {shut ? t(`venue.shut.${shut.kind}`) : t('venue.vacancy.open')}
+            {shut?.kind === 'opensLater'
+              ? t('venue.shut.opensLater')
+              : t(`venue.vacancy.${shut?.kind ?? 'open'}`)}
           </Words>
           <Words soft>{hoursWords(wording, listing)}</Words>
         </Row>

@@ -101,7 +101,7 @@ export function VenueMap({ venues, search, place, onOpen, onNeedsPlace }: VenueM
     <>
       <View
         testID="map-frame"
-        style={styles.map}
+        style={[styles.map, { minHeight: 2.5 * pinSize.height }]}
         onLayout={({ nativeEvent }) => view.measure(nativeEvent.layout)}
       >
         {size && (
@@ -110,6 +110,7 @@ export function VenueMap({ venues, search, place, onOpen, onNeedsPlace }: VenueM
             camera={camera}
             onMove={view.moveTo}
             marks={pins.map(markOf)}
+            origin={place.point}
             here={place.region ? null : place.point}
           />
         )}
@@ -150,7 +151,6 @@ export function VenueMap({ venues, search, place, onOpen, onNeedsPlace }: VenueM
 const styles = StyleSheet.create({
   map: {
     flexGrow: 1,
-    minHeight: 280,
     marginHorizontal: -space.gutter,
     overflow: 'hidden',
     borderTopWidth: 1,

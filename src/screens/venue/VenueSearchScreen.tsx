@@ -10,6 +10,7 @@ import type { Place } from '@/hooks/venue/usePlace';
 import { useVenueSearch } from '@/hooks/venue/useVenueSearch';
 import { useWording } from '@/i18n/useWording';
 import { canShowMap } from '@/services/device/maps';
+import { TEXT_FACTORS, useTextFactor } from '@/theme/type';
 import close from '@iconify-icons/mdi/close';
 import listIcon from '@iconify-icons/mdi/format-list-bulleted';
 import magnify from '@iconify-icons/mdi/magnify';
@@ -41,6 +42,7 @@ function PlaceNote({ place, onPickRegion }: { place: Place; onPickRegion(): void
 export function VenueSearchScreen({ route }: StaticScreenProps<SearchParams>) {
   const { t } = useWording();
   const navigation = useNavigation<NavigationProp<{ VenueSearch: SearchParams }, 'VenueSearch'>>();
+  const textFactor = useTextFactor();
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim(), TYPING_PAUSE);
   const { place, partial, ...results } = useVenueSearch(search);
@@ -72,6 +74,7 @@ export function VenueSearchScreen({ route }: StaticScreenProps<SearchParams>) {
     <>
       <Field
         label={t('venue.searchLabel')}
+        placeholder={t(textFactor > TEXT_FACTORS.XL ? 'venue.searchLabelShort' : 'venue.searchLabel')}
         icon={magnify}
         value={typed}
         onChangeText={setTyped}

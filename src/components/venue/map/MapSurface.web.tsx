@@ -2,55 +2,20 @@
 import { useWording } from '@/i18n/useWording';
 import { mapColors } from '@/theme/map';
 import { useFontMetrics } from '@/theme/type';
-import { CLOSEST_ZOOM, FARTHEST_ZOOM, toPixels, WHOLE_COUNTRY } from '@domain/venue/mapCamera';
-import { circleMarker, map as createMap, polygon, type LatLngTuple, type Map as LeafletMap } from 'leaflet';
-import 'leaflet/dist/leaflet.css';
+import { scaleOf, toPixels } from '@domain/venue/mapCamera';
+import type { Map as LeafletMap } from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import outline from '../../../../assets/data/outline.json';
 import { Words } from '../../controls/Words';
 import { placeWords } from '../venueWords';
+import { drawCountry, drawRings, ISLANDS } from './ground.web';
 import { HereDot } from './HereDot';
 import { LeafletMark } from './LeafletMark.web';
 import { placeCaptions } from './placeCaptions';
 import { ScaleBar } from './ScaleBar';
 import type { MapSurfaceProps } from './surface';
 
-// Named at every zoom. They are too small to carry their names, which stand this many lines lower.
-const ISLANDS = [
-  { name: '울릉도', latin: 'Ulleungdo', lat: 37.55, lon: 130.87, lines: -0.7 },
-  { name: '독도', latin: 'Dokdo', lat: 37.2417, lon: 131.8656, lines: 0.7 },
-] as const;
-
-function drawCountry(element: HTMLElement) {
-  const map = createMap(element, {
-    center: [WHOLE_COUNTRY.lat, WHOLE_COUNTRY.lon],
-    zoom: WHOLE_COUNTRY.zoom,
-    minZoom: FARTHEST_ZOOM,
-    maxZoom: CLOSEST_ZOOM,
-    zoomControl: false,
-    attributionControl: false,
-    trackResize: false,
-    // Leaflet drops a zoom that is asked for while another is animated.
-    zoomAnimation: false,
-  });
-  const draw = (ring: number[][], fillColor: string, color: string) =>
-    polygon(ring as LatLngTuple[], {
-      fillColor,
-      color,
-      fillOpacity: 1,
-      weight: 1.5,
-      interactive: false,
-    }).addTo(map);
-  for (const ring of outline.north) draw(ring, mapColors.abroad, mapColors.abroad);
-  for (const ring of outline.provinces) draw(ring, mapColors.land, mapColors.border);
-  // Dokdo's outline is less than a pixel wide from afar.
-  const [, dokdo] = ISLANDS;
-  circleMarker([dokdo.lat, dokdo.lon], { radius: 2, color: mapColors.border, interactive: false }).addTo(map);
-  return map;
-}
-
-export function MapSurface({ size, camera, onMove, marks, here }: MapSurfaceProps) {
+export function MapSurface({ size, camera, onMove, marks, here, origin }: MapSurfaceProps) {
   const wording = useWording();
   const { t } = wording;
   const font = useFontMetrics('body');
@@ -76,6 +41,13 @@ export function MapSurface({ size, camera, onMove, marks, here }: MapSurfaceProp
     return () => void map.off('moveend', report);
   }, [map, camera.lat, camera.lon, camera.zoom, size.width, size.height]);
 
+  const scale = scaleOf(camera);
+  useEffect(() => {
+    if (!map || !origin) return;
+    const rings = drawRings(map, origin, scale.metres);
+    return () => void rings.remove();
+  }, [map, origin, scale.metres]);
+
   const captions = placeCaptions({
     camera,
     size,
@@ -87,15 +59,12 @@ export function MapSurface({ size, camera, onMove, marks, here }: MapSurfaceProp
   return (
     <>
       <div ref={mount} role="region" aria-label={t('venue.map.label')} style={CANVAS} />
-      <ScaleBar camera={camera} />
+      <ScaleBar {...scale} />
       {map && (
         <>
           {[...captions, ...ISLANDS].map((place) => (
             <LeafletMark key={`${place.name} ${place.lat}`} map={map} at={place}>
-              <Words
-                soft
-                style={'lines' in place && { position: 'relative', top: place.lines * font.lineHeight }}
-              >
+              <Words soft style={{ position: 'relative', top: place.lines * font.lineHeight }}>
                 {placeWords(wording, place)}
               </Words>
             </LeafletMark>

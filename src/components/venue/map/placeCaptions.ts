@@ -6,6 +6,9 @@ import type { MapSurfaceProps } from './surface';
 type Box = Extent & { x: number; y: number };
 
 const DISTRICTS_FROM_ZOOM = 9;
+/** From here on a district is large enough for its name to step aside, by this many lines down. */
+const NUDGES_FROM_ZOOM = 11;
+const NUDGES = [0, 1, -1, 2];
 
 const middleOf = (points: Point[], axis: keyof Point) =>
   points.reduce((sum, point) => sum + point[axis], 0) / points.length;
@@ -20,7 +23,7 @@ const PROVINCE_POINTS = PROVINCES.map(({ name, latin, regions }) => ({
 const collide = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
-interface CaptionRequest extends Omit<MapSurfaceProps, 'onMove'> {
+interface CaptionRequest extends Omit<MapSurfaceProps, 'onMove' | 'origin'> {
   font: { fontSize: number; lineHeight: number };
   wordsFor(place: PlaceName): string;
 }
@@ -33,13 +36,17 @@ export function placeCaptions({ camera, size, marks, here, font, wordsFor }: Cap
     .map((box) => ({ ...box, y: box.y + box.height / 2 }));
   if (here) occupied.push(boxAround(here, { width: 4 * font.fontSize, height: 3 * font.lineHeight }));
 
-  return (camera.zoom < DISTRICTS_FROM_ZOOM ? PROVINCE_POINTS : REGIONS).filter((place) => {
-    if (!collide(boxAround(place, { width: 0, height: 0 }), view)) return false;
+  const nudges = camera.zoom < NUDGES_FROM_ZOOM ? [0] : NUDGES;
+  return (camera.zoom < DISTRICTS_FROM_ZOOM ? PROVINCE_POINTS : REGIONS).flatMap((place) => {
+    if (!collide(boxAround(place, { width: 0, height: 0 }), view)) return [];
     const words = wordsFor(place);
     const width = (words.length * (words === place.name ? 0.9 : 0.55) + 0.3) * font.fontSize;
     const box = boxAround(place, { width, height: font.lineHeight });
-    if (occupied.some((other) => collide(box, other))) return false;
-    occupied.push(box);
-    return true;
+    const clear = nudges
+      .map((lines) => ({ ...box, y: box.y - lines * font.lineHeight, lines }))
+      .find((nudged) => !occupied.some((other) => collide(nudged, other)));
+    if (!clear) return [];
+    occupied.push(clear);
+    return { ...place, lines: clear.lines };
   });
 }

@@ -18,6 +18,8 @@ export interface MapSurfaceProps {
   /** After the member has dragged or pinched. */
   onMove(camera: MapCamera): void;
   marks: MapMark[];
+  /** What distances are measured from. */
+  origin: Point | null;
   /** The device's position. */
   here: Point | null;
 }
