@@ -37,7 +37,12 @@ export function Field({ label, icon, compact = !!icon, hint, error, size = 'body
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, size === 'body' ? faces.regular : faces.bold, { fontSize }]}
+          style={[
+            styles.input,
+            size === 'body' ? faces.regular : faces.bold,
+            { fontSize },
+            input.multiline && styles.multiline,
+          ]}
         />
       </View>
       {error ? <Callout tone="error">{error}</Callout> : hint !== undefined && <Words soft>{hint}</Words>}
@@ -57,6 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: palette.white,
   },
+  multiline: { paddingVertical: 17 },
   pill: { borderRadius: radius.pill },
   focused: { borderColor: palette.green, boxShadow: `0 0 0 1px ${palette.green}` },
   wrong: { borderColor: palette.red, boxShadow: `0 0 0 1px ${palette.red}` },

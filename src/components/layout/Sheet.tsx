@@ -9,7 +9,6 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../controls/Button';
 import { Heading } from './Heading';
-import { Row } from './Row';
 
 /** Counts open sheets, so that the page beneath can be hidden from screen readers. */
 export const SheetCountContext = createContext<(change: number) => void>(() => {});
@@ -37,10 +36,12 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
           >
-            <Row spread>
+            <View style={styles.head}>
               <Heading>{title}</Heading>
-              <Button kind="plain" icon={close} label={t('general.close')} onPress={onClose} />
-            </Row>
+              <View style={styles.close}>
+                <Button kind="plain" icon={close} label={t('general.close')} onPress={onClose} />
+              </View>
+            </View>
             {children}
           </ScrollView>
         </View>
@@ -57,6 +58,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 28,
     backgroundColor: palette.page,
   },
+  // Close stays at the top right when a long title takes a line of its own.
+  head: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center' },
+  close: { marginLeft: 'auto' },
   dialog: { flexShrink: 1 },
   content: { gap: space.m, paddingHorizontal: space.gutter, paddingTop: space.m },
 });
