@@ -201,8 +201,10 @@ test('a push opens its screen, the inbox is read, and the token leaves with its 
   await tapping('뒤로', '뒤로')(phone);
   await expect(phone.control('알림')).toBeVisible();
 
-  const tokens = await tokensOf(host);
-  await phone.signInAs(guest);
-  await expect.poll(() => tokensOf(guest)).toEqual(tokens);
-  expect(await tokensOf(host)).toEqual([]);
+  await phone.tap('설정');
+  await phone.context.setOffline(true);
+  await tapping('로그아웃', '네, 로그아웃할게요')(phone);
+  await phone.sees('인증번호 받기');
+  await phone.context.setOffline(false);
+  await expect.poll(() => tokensOf(host)).toEqual([]);
 });

@@ -1,4 +1,6 @@
 import { storeMessage } from '@/services/firebase/messages';
+import { packSpans, scheduleIdOf } from '@domain/schedule/spans';
+import { dayOf, instantOf } from '@domain/time';
 import { joinOf, postOf } from '@domain/together/join';
 import { outingOf } from '@domain/together/party';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -62,21 +64,42 @@ test('a message that fails is kept, and sent again under the same id', async () 
   expect(second).toMatchObject({ id: first.id, joinId: 'join', senderId: member.id, text: '안녕하세요' });
 });
 
-test("the device registers for push, and a tapped message opens its screen unless it is another member's", async () => {
+describe('push', () => {
+  const token = 'the-token-of-this-device';
   const listeners = new Set();
   const push = {
-    register: async () => 'the-token-of-this-device',
+    register: async () => token,
     onMessage: (listener) => listeners.add(listener) && (() => listeners.delete(listener)),
   };
-  const tapMessage = (about) =>
-    act(async () => listeners.forEach((listener) => listener({ notice: about, opened: true })));
-  const registerPushToken = jest.fn(() => ({}));
-  await openApp('/', { records, services: { push }, answers: { registerPushToken } });
-  await sees('내 기록');
-  await waitFor(() => expect(registerPushToken).toHaveBeenCalledWith({ token: 'the-token-of-this-device' }));
+  const arrive = (message) => act(async () => listeners.forEach((listener) => listener(message)));
 
-  await tapMessage({ ...notice, userId: 'previous-member' });
-  expect(screen.queryByText('뒤로')).toBeNull();
-  await tapMessage(notice);
-  await sees('반가워요');
+  test("is registered, and a tapped message opens its screen unless it is another member's", async () => {
+    const registerPushToken = jest.fn(() => ({}));
+    await openApp('/', { records, services: { push }, answers: { registerPushToken } });
+    await sees('내 기록');
+    await waitFor(() => expect(registerPushToken).toHaveBeenCalledWith({ token }));
+
+    await arrive({ notice: { ...notice, userId: 'previous-member' }, opened: true });
+    expect(screen.queryByText('뒤로')).toBeNull();
+    await arrive({ notice, opened: true });
+    await sees('반가워요');
+  });
+
+  test('refreshes a bay board whose listener has missed a change', async () => {
+    const schedules = [];
+    await openApp('/venues/venue', { records: { schedules }, services: { push } });
+    await sees('1번 · 일반');
+    const day = dayOf(NOW);
+    const span = {
+      kind: 'booked',
+      ref: 'ref',
+      start: instantOf(day, '16:00'),
+      end: instantOf(day, '16:30'),
+      lapsesAt: null,
+    };
+    schedules.push({ id: scheduleIdOf('venue', day), day, bays: { 'venue-1': packSpans([span], day) } });
+    expect(screen.queryByText(/오후 4:00/)).toBeNull();
+    await arrive({ notice, opened: false });
+    await sees('오후 4:00');
+  });
 });

@@ -86,9 +86,12 @@ function JoinChat({ join }: { join: Join }) {
       corner={
         <Button
           kind="plain"
-          label={
-            requests > 0 ? t('together.join.requestCount', { count: requests }) : t('together.chat.about')
-          }
+          label={t('together.chat.about')}
+          {...(requests > 0 && {
+            label: t('together.join.requests'),
+            badge: String(requests),
+            spoken: t('together.join.requestCount', { count: requests }),
+          })}
           trailingIcon={chevronRight}
           onPress={() => navigation.navigate('JoinDetail', { joinId }, { pop: true })}
         />
