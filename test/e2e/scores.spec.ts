@@ -64,7 +64,7 @@ test("a booking's card survives a restart, is corrected, edited and deleted, and
       },
     ]);
 
-  for (const name of ['고치기', '8홀 모두 보기']) await phone.tap(name);
+  for (const name of ['고치기', '전체 홀']) await phone.tap(name);
   await phone.tap('8번 홀, 파 4, 4타');
   await tapStrokes(phone, [1]);
   await phone.tap('기록 저장하기');

@@ -18,7 +18,7 @@ export function DraftRow({
   const { t, say } = useWording();
   const progress = t('round.progress', { holes: draft.holes, played: tallyOf(holesOf(draft)).played });
   return (
-    <Card tone="booked" onPress={onPress}>
+    <Card tone="highlight" onPress={onPress}>
       <Row spread>
         <Words size="heading">{t('round.resume')}</Words>
         <Icon glyph={chevronRight} size={30} />

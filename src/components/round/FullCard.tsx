@@ -11,8 +11,8 @@ import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { spokenHole } from './roundWords';
 
-const LABEL_WIDTH = 48;
-const HOLE_WIDTH = 27;
+const LABEL_WIDTH = 52;
+const HOLE_WIDTH = 30;
 const RESULTS = ['under', 'even', 'over'] as const;
 const TONES = { under: 'highlight', even: 'soft', over: 'inUse' } as const;
 
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     borderColor: palette.divider,
     borderRadius: radius.tag,
   },
-  hole: { flex: 1 },
+  hole: { flex: 1, borderLeftWidth: 1, borderLeftColor: palette.divider },
   cell: { paddingVertical: 3 },
   heading: { backgroundColor: palette.green },
   strokes: { paddingVertical: space.s },

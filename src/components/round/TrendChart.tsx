@@ -48,7 +48,7 @@ export function TrendChart({ rounds }: { rounds: Round[] }) {
           <>
             <Svg aria-hidden width={width} height={height} style={styles.placed}>
               <Polygon
-                points={`${labelWidth / 2},${height} ${line} ${width - labelWidth / 2},${height}`}
+                points={`0,${height} 0,${points[0]?.y} ${line} ${width},${points.at(-1)?.y} ${width},${height}`}
                 fill={palette.greenPale}
               />
               <Line

@@ -78,7 +78,7 @@ The camera is used only by venue staff, to scan a booking's QR code. No picture 
       },
       seenBy: {
         heading: 'Who sees what',
-        text: `Staff of a venue that you book see your nickname, number and booking, to check you in and to contact you.
+        text: `Staff of a venue that you book see your nickname, number and booking, to check you in and to contact you. To sell or refund a pass, staff who have your number can look up your nickname and your passes for their venue.
 Companions and members of your join see your nickname, that booking and its chat, but not your number.
 If you open a join, every member sees its venue, its time and your nickname.
 Members can find you by nickname or the last 4 digits of your number, to invite you. You can switch this off in Settings.
@@ -93,7 +93,7 @@ When you pay in the app, KakaoPay or the card gateway gets the order's id, name 
       },
       retention: {
         heading: 'Keeping and erasing',
-        text: `Deleting your account erases your number, nickname, scores, points, coupons, passes and notices at once.
+        text: `Deleting your account erases your number, nickname, scores, points, coupons, passes and notices at once. Copies in backups are gone within 30 days.
 As the E-Commerce Act requires, payment records are kept apart for five years, without your name or number, and then erased.
 Past bookings stay in the venue's records with nothing to say whose they were, and chat messages stay without their author.
 Sign-in codes and attempt counts are stored only in scrambled form, and erased within days.`,

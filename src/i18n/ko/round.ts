@@ -55,7 +55,7 @@ export const round = {
   allEntered: '다 적었어요. 저장해 주세요.',
   empty: '비어 있음',
   holeMissing: '{{number}}번 홀이 비어 있어요.',
-  allHoles: '{{count}}홀 모두 보기',
+  allHoles: '전체 홀',
   pickHole: '고칠 홀 고르기',
   done: '다 적었어요',
   outing: '홀 수 · 날짜 · 매장',

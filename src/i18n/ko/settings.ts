@@ -7,7 +7,7 @@ export const settings = {
     changed: '별명을 바꿨어요.',
   },
   display: '보기',
-  preview: '이렇게 보여요',
+  preview: '글자 크기 예시',
   notifications: '휴대폰 알림',
   notificationsHint: '꺼 두어도 홈의 알림에서는 볼 수 있어요.',
   topics: {

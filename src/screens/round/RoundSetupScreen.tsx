@@ -35,7 +35,7 @@ function RoundSetup({ booked }: { booked?: Partial<Outing> }) {
     <PageFrame
       title={t('round.setupTitle')}
       corner={t('round.caption')}
-      lead={<Landscape crop="wide" style={styles.picture} />}
+      lead={<Landscape crop="banner" style={styles.picture} />}
       offlineNotice={t('round.offline')}
       action={{ label: t('round.start'), onPress: start }}
     >
@@ -60,4 +60,4 @@ export function RoundSetupScreen({ route }: StaticScreenProps<{ bookingId?: stri
   return bookingId ? <SetupFromBooking bookingId={bookingId} /> : <RoundSetup />;
 }
 
-const styles = StyleSheet.create({ picture: { height: 150, borderRadius: radius.card } });
+const styles = StyleSheet.create({ picture: { height: 170, borderRadius: radius.card } });

@@ -36,6 +36,10 @@ function ScoreEntry({ draft }: { draft: RoundDraft }) {
   const isComplete = played === draft.holes;
   const title = t('round.hole', { number: hole.index + 1 });
   const prompt = t(isComplete ? 'round.allEntered' : 'round.howMany');
+  const problem =
+    missingHole === null
+      ? saveFailed && t('round.storageFailed')
+      : t('round.holeMissing', { number: missingHole + 1 });
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${prompt}`), [title, prompt]);
 
   function goTo(current: number) {
@@ -49,7 +53,7 @@ function ScoreEntry({ draft }: { draft: RoundDraft }) {
         <Button
           kind="plain"
           icon={viewGrid}
-          label={t('round.allHoles', { count: draft.holes })}
+          label={t('round.allHoles')}
           onPress={() => setOpen('allHoles')}
         />
       }
@@ -61,19 +65,16 @@ function ScoreEntry({ draft }: { draft: RoundDraft }) {
       // A notice that came and went with the signal would move the pad under a finger.
       offlineNotice={null}
       footer={
-        missingHole !== null ? (
-          <Callout tone="error">{t('round.holeMissing', { number: missingHole + 1 })}</Callout>
+        problem ? (
+          <Callout tone="error">{problem}</Callout>
         ) : (
-          saveFailed && <Callout tone="error">{t('round.storageFailed')}</Callout>
+          <View role="status">
+            <Fact
+              label={isComplete ? t('round.done') : title}
+              value={`${t('round.strokes', { count: total })} · ${toParWords(wording, toPar)}`}
+            />
+          </View>
         )
-      }
-      summary={
-        <View role="status">
-          <Fact
-            label={isComplete ? t('round.done') : `${title} · ${t('round.par', { par: hole.par })}`}
-            value={`${t('round.strokes', { count: total })} · ${toParWords(wording, toPar)}`}
-          />
-        </View>
       }
       action={{ label: t('round.save'), onPress: save, busy: saving }}
     >

@@ -37,6 +37,7 @@ export function DeleteAccountScreen() {
   const { t, say } = useWording();
   const { pointsBalance, staffVenueId } = useMember();
   const { count } = useLogbook();
+  const outcome = useDeletionOutcome();
   const deletion = useDeleteAccount();
   const [asking, setAsking] = useState(false);
   return (
@@ -45,7 +46,7 @@ export function DeleteAccountScreen() {
       corner={t('settings.deletion.action')}
       offlineNotice={t('settings.deletion.offline')}
     >
-      <Loaded from={useDeletionOutcome()}>
+      <Loaded from={outcome}>
         {({ refunds, forfeited, coupons }) => (
           <>
             <Heading>{t('settings.deletion.refunded')}</Heading>
@@ -93,7 +94,12 @@ export function DeleteAccountScreen() {
           }}
           error={deletion.error}
           onClose={() => setAsking(false)}
-        />
+        >
+          {/* The last chance to note these codes. */}
+          {outcome.data?.refunds.map(
+            (refund) => refund.counter > 0 && <PartingRefundCard key={refund.id} refund={refund} />,
+          )}
+        </AskFirst>
       )}
     </PageFrame>
   );

@@ -14,7 +14,10 @@ export const giveRounds = (stage, member, totals, rest = {}) =>
   );
 
 export async function tapStrokes(phone, strokes) {
-  for (const count of strokes) await phone.tap(new RegExp(`^${count}타( 버디| 파| 보기)?$`));
+  for (const count of strokes) {
+    await phone.page.locator(`button[aria-label^="${count}타"]:visible`).click();
+    phone.taps += 1;
+  }
 }
 
 /** From Stats to the saved card of an 8-hole round, with the same strokes on every hole. */
