@@ -1,5 +1,6 @@
 import { passProductsAt } from '@domain/queries/wallet';
 import { HOUR } from '@domain/time';
+import { acceptReturn } from '@functions/payments/acceptReturn';
 import { readRecords } from '@functions/store/reads';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
@@ -166,13 +167,19 @@ test('a payment is listed while the sweep cannot settle it', async () => {
   let standing = { state: 'unknown' };
   const card = {
     start: async () => ({ reference: 'T-1', url: 'https://pay.example' }),
+    confirm: async () => standing,
     lookUp: async () => standing,
     cancel: async () => ({ state: 'declined' }),
   };
   const { world, admin, venue } = await withVenue({ gateways: { card } });
   const member = await world.addMember();
   const booking = await world.book(member, venue, at('10:00'), { cashMethod: 'card' });
-  await world.call(member, 'startPayment', { bookingId: booking.id, provider: 'card', device: 'app' });
+  const { payment } = await world.call(member, 'startPayment', {
+    bookingId: booking.id,
+    provider: 'card',
+    device: 'app',
+  });
+  await acceptReturn(world.server, payment, 'approved', {});
   const listAfterSweeps = async (sweeps) => {
     for (let sweep = 0; sweep < sweeps; sweep += 1) await world.sweepAt(world.now() + HOUR);
     return (await admin('list-payments')).stdout;

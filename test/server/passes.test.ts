@@ -63,6 +63,14 @@ describe('buying', () => {
     expect([await pass(), world.moneyHeld()]).toEqual([null, 0]);
   });
 
+  test('a second order is refused while the outcome of the first is unknown', async () => {
+    const { world, order } = await shop();
+    world.faults.confirm.push(FAULTS.answerLost);
+    world.faults.lookUp.push(FAULTS.dropped);
+    await world.finish(await order());
+    await expectRefusal(order({ id: randomUUID() }), 'payment-in-progress');
+  });
+
   test('restore finds a purchase whose answer was lost', async () => {
     const { world, player, pass, order } = await shop();
     world.faults.confirm.push(FAULTS.answerLost);

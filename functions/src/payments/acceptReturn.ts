@@ -44,6 +44,8 @@ export async function acceptReturn(
 
   const { id, userId, amount, providerRef } = payment;
   const answer = await gateway.confirm(providerRef, { id, userId, amount }, returned);
+  if (answer.state !== 'paid')
+    server.log.warn('gateway.confirm did not return state "paid"', { id, ...answer });
   const lookedUp = answer.state === 'paid' ? answer : await gateway.lookUp(providerRef);
   const standing = answer.state === 'declined' && lookedUp.state !== 'paid' ? answer : lookedUp;
   if (standing.state === 'unknown') return;

@@ -30,7 +30,8 @@ export interface Paid {
   charged: number;
   refunded: number;
 }
-export type Outcome = Paid | { state: 'declined' } | { state: 'unknown' };
+/** `cause` is the provider's error or status, for logging only. */
+export type Outcome = Paid | { state: 'declined'; cause?: string } | { state: 'unknown'; cause?: string };
 export type Standing = Outcome | { state: 'open' };
 
 /** Only `start` rejects. The others answer `unknown` whenever the provider may or may not have acted. */

@@ -1,7 +1,7 @@
 // KakaoPay's single-payment API.
 import { SECOND } from '@domain/time';
 import * as v from 'valibot';
-import type { Outcome, Paid, PaymentGateway } from './gateway';
+import type { Outcome, Paid, PaymentGateway, Standing } from './gateway';
 
 interface KakaoPaySettings {
   /** The merchant's code. */
@@ -48,10 +48,22 @@ class KakaoPayError extends Error {
   }
 }
 
-const outcomeOfError = (error: unknown): Outcome =>
-  error instanceof KakaoPayError && error.isClear ? { state: 'declined' } : { state: 'unknown' };
+const classifyError = (error: unknown): Outcome => ({
+  state: error instanceof KakaoPayError && error.isClear ? 'declined' : 'unknown',
+  cause: String(error),
+});
 
 const paid = (charged: number, refunded = 0): Paid => ({ state: 'paid', charged, refunded });
+
+function parseOrderStatus({
+  status,
+  amount: charged,
+  canceled_amount,
+}: v.InferOutput<typeof OrderDetail>): Standing {
+  if (charged && PAID_STATUSES.includes(status)) return paid(charged.total, canceled_amount?.total);
+  if (OPEN_STATUSES.includes(status)) return { state: 'open' };
+  return { state: FAILED_STATUSES.includes(status) ? 'declined' : 'unknown', cause: status };
+}
 
 export function createKakaoPay({
   cid,
@@ -98,10 +110,7 @@ export function createKakaoPay({
         partner_user_id: order.userId,
         total_amount: order.amount,
       };
-      return post('approve', fields, Approval).then(
-        (approval) => paid(approval.amount.total),
-        outcomeOfError,
-      );
+      return post('approve', fields, Approval).then((approval) => paid(approval.amount.total), classifyError);
     },
 
     cancel(tid, refund) {
@@ -114,17 +123,16 @@ export function createKakaoPay({
       };
       return post('cancel', fields, Cancellation).then(
         (cancellation) => paid(cancellation.amount.total, cancellation.canceled_amount.total),
-        outcomeOfError,
+        classifyError,
       );
     },
 
     async lookUp(tid) {
-      const order = await post('order', { tid }, OrderDetail).catch(() => null);
-      if (!order) return { state: 'unknown' };
-      if (order.amount && PAID_STATUSES.includes(order.status))
-        return paid(order.amount.total, order.canceled_amount?.total);
-      if (FAILED_STATUSES.includes(order.status)) return { state: 'declined' };
-      return { state: OPEN_STATUSES.includes(order.status) ? 'open' : 'unknown' };
+      try {
+        return parseOrderStatus(await post('order', { tid }, OrderDetail));
+      } catch (error) {
+        return { state: 'unknown', cause: String(error) };
+      }
     },
   };
 }

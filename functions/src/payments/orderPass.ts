@@ -1,9 +1,11 @@
 import { PAYMENT_HOLD } from '@domain/booking/limits';
+import { awaitsAnswer } from '@domain/money/payments';
+import { pendingPaymentsOf } from '@domain/queries/payments';
 import type { Payment } from '@domain/records/payment';
 import { refuse } from '@domain/refusal';
 import type { Handler } from '../calls/handler';
 import { activeMember } from '../members/activeMember';
-import { readRecord } from '../store/reads';
+import { readRecord, readRecords } from '../store/reads';
 import { transact } from '../store/transact';
 import { productOnSale, requireFreshPassId } from '../wallet/grantPass';
 import { openOrder } from './openOrder';
@@ -16,6 +18,9 @@ export const orderPass: Handler<'orderPass'> = async (server, input, member) => 
 
   const earlier = await readRecord(server, 'payments', id);
   if (earlier) return { payment: repeated(earlier) };
+  const pendingPayments = await readRecords(server, pendingPaymentsOf(member.id));
+  if (pendingPayments.some((other) => other.product?.id === productId && awaitsAnswer(other)))
+    refuse('payment-in-progress');
   const product = productOnSale(await readRecord(server, 'passProducts', productId), expectedPrice);
   const { venueId, venueName, games, price } = product;
   if ((await readRecord(server, 'venues', venueId))?.hidden !== false) refuse('product-unavailable');

@@ -87,6 +87,7 @@ export const wallet: Translation<typeof ko.wallet> = {
     noProducts: 'No passes are on sale',
     noProductsDetail: 'Ask the Park Hanpan operator to add one.',
     refund: 'Refund {{amount}}',
+    refundAfterConfirmation: 'Hand back {{amount}} only once the refund has gone through.',
     refundInHand: 'Hand back {{amount}} at the counter now.',
     refundOnline:
       'This was bought in the app, so {{amount}} goes back the way that it was paid. Hand over no money.',

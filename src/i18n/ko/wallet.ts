@@ -86,6 +86,7 @@ export const wallet = {
     noProducts: '등록된 이용권이 없어요',
     noProductsDetail: '파크한판 운영자에게 등록을 요청해 주세요.',
     refund: '{{amount}} 환불하기',
+    refundAfterConfirmation: '환불이 끝난 것을 확인한 뒤에 {{amount}}을 돌려드리세요.',
     refundInHand: '{{amount}}을 지금 매장에서 돌려드리세요.',
     refundOnline:
       '앱에서 산 이용권이라 {{amount}}은 결제한 방법으로 돌아가요. 매장에서는 돈을 드리지 마세요.',

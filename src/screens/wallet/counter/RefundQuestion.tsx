@@ -18,17 +18,16 @@ export function RefundQuestion({ pass, onRefunded, onClose }: RefundQuestionProp
   const { run, busy, error } = useCall('refundPassAtCounter');
   const [id] = useState(() => randomUUID());
   const expectedAmount = passRefundOf(pass);
-  const instruction = t(pass.paymentId ? 'wallet.counter.refundOnline' : 'wallet.counter.refundInHand', {
-    amount: say.won(expectedAmount),
-  });
+  const formatInstruction = (counterKey: 'refundAfterConfirmation' | 'refundInHand') =>
+    t(`wallet.counter.${pass.paymentId ? 'refundOnline' : counterKey}`, { amount: say.won(expectedAmount) });
 
   async function refund() {
-    if (await run({ id, passId: pass.id, expectedAmount })) onRefunded(instruction);
+    if (await run({ id, passId: pass.id, expectedAmount })) onRefunded(formatInstruction('refundInHand'));
   }
   return (
     <AskFirst
       question={t('wallet.refundQuestion', { games: say.games(pass.gamesLeft) })}
-      consequence={instruction}
+      consequence={formatInstruction('refundAfterConfirmation')}
       confirm={{ label: t('wallet.confirmRefund'), onPress: refund, busy, needsServer: true }}
       error={error}
       onClose={onClose}
