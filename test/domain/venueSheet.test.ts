@@ -1,7 +1,7 @@
 import { encode } from 'iconv-lite';
 import { unparse } from 'papaparse';
 import { readVenueSheet } from '../../admin/sheet/readVenueSheet';
-import { createSheetFolder, DISTRICTS, manyVenues, rowsOf, SOLBAT } from '../support/venueSheets';
+import { createSheetFolder, DISTRICTS, generateVenueRows, rowsOf, SOLBAT } from '../support/venueSheets';
 
 const { file, csv, xlsx, remove } = createSheetFolder();
 afterAll(remove);
@@ -108,7 +108,7 @@ describe('a sheet as offices save it', () => {
       [34.0728, 125.1168],
     ];
     const changes = [
-      ...manyVenues(DISTRICTS.length),
+      ...generateVenueRows(DISTRICTS.length),
       ...islands.map(([위도, 경도]) => ({ 매장코드: 위도, 위도, 경도 })),
     ];
     expect(await readVenueSheet(csv(changes))).toHaveLength(DISTRICTS.length + 4);
@@ -200,9 +200,9 @@ describe('a bad row is named with its row, column and cause', () => {
   });
 
   test('one run lists up to 100 problems', async () => {
-    const { message } = await readVenueSheet(csv(manyVenues(150).map((row) => ({ ...row, 전화: '' })))).catch(
-      (error) => error,
-    );
+    const { message } = await readVenueSheet(
+      csv(generateVenueRows(150).map((row) => ({ ...row, 전화: '' }))),
+    ).catch((error) => error);
     expect(message.split('\n')).toHaveLength(101);
     expect(message).toContain('150 problems; these are the first 100');
   });

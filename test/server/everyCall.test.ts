@@ -1,10 +1,10 @@
-// Holds every callable, present and future, to the same bar for bad input and wrong callers.
+// Runs every callable in `contracts` with invalid input and unauthorized callers.
 import { contracts } from '@domain/calls';
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { at, createWorld, TODAY } from '../support/world';
 
-const PLAUSIBLE = [
+const CANDIDATE_VALUES = [
   randomUUID(),
   2,
   at('15:00'),
@@ -19,77 +19,96 @@ const PLAUSIBLE = [
   [],
   {},
 ];
-const IMPLAUSIBLE = {
-  'the wrong type': [[[{}]]],
-  'a huge text': 'x'.repeat(100_000),
-  'a huge number': 1e15,
-  'a fraction': 1.5,
-  'a negative number': -1,
-  'a huge list': Array(100_000).fill(1),
+const INVALID_VALUES = {
+  'wrong type': [[[{}]]],
+  'oversized string': 'x'.repeat(100_000),
+  'oversized number': 1e15,
+  fraction: 1.5,
+  'negative number': -1,
+  'oversized array': Array(100_000).fill(1),
 };
 
-function acceptedBy(schema) {
+function generateValidInput(schema) {
   if (schema.entries)
-    return Object.fromEntries(Object.entries(schema.entries).map(([key, entry]) => [key, acceptedBy(entry)]));
-  if (schema.wrapped) return acceptedBy(schema.wrapped);
+    return Object.fromEntries(
+      Object.entries(schema.entries).map(([key, entry]) => [key, generateValidInput(entry)]),
+    );
+  if (schema.wrapped) return generateValidInput(schema.wrapped);
   if (schema.options)
-    return schema.options[0].kind === 'schema' ? acceptedBy(schema.options[0]) : schema.options[0];
-  return schema.literal ?? PLAUSIBLE.find((value) => v.is(schema, value));
+    return schema.options[0].kind === 'schema' ? generateValidInput(schema.options[0]) : schema.options[0];
+  return schema.literal ?? CANDIDATE_VALUES.find((value) => v.is(schema, value));
+}
+
+/** Inputs by description. Each differs from `validInput` in one way. */
+function generateInvalidInputs(schema, validInput) {
+  const inputs = { undefined: undefined, string: 'text' };
+  if (!v.is(schema, {})) inputs['empty object'] = {};
+  for (const field of Object.keys(validInput)) {
+    for (const [description, value] of Object.entries(INVALID_VALUES))
+      inputs[`${field}: ${description}`] = { ...validInput, [field]: value };
+    if (/id$/i.test(field)) inputs[`${field}: document path`] = { ...validInput, [field]: 'a/b/c' };
+  }
+  return inputs;
 }
 
 const world = createWorld();
-let staff, player, stranger, otherStaff, booking, before;
+let staff, player, otherPlayer, otherStaff, booking, initialDocuments;
 
-async function everythingStored() {
+async function readAllDocuments() {
   const collections = await world.server.db.listCollections();
   return Promise.all(collections.filter(({ id }) => id !== 'rateCounters').map(({ id }) => world.all(id)));
 }
-const outcomeOf = (caller, name, data) =>
+
+const getRefusalReason = (caller, name, data) =>
   world.call(caller, name, data).then(
-    () => 'answered',
+    () => null,
     (error) => error.reason ?? error,
   );
 
 beforeAll(async () => {
-  const [venue, otherVenue] = [await world.addVenue(), await world.addVenue()];
-  [staff, otherStaff] = [
-    await world.addMember({ staffVenueId: venue.id }),
-    await world.addMember({ staffVenueId: otherVenue.id }),
-  ];
-  [player, stranger] = [await world.addMember(), await world.addMember()];
+  const venue = await world.addVenue();
+  const otherVenue = await world.addVenue();
+  staff = await world.addMember({ staffVenueId: venue.id });
+  otherStaff = await world.addMember({ staffVenueId: otherVenue.id });
+  player = await world.addMember();
+  otherPlayer = await world.addMember();
   booking = await world.book(player, venue, at('14:00'));
-  before = await everythingStored();
+  initialDocuments = await readAllDocuments();
 });
 
-describe.each(Object.entries(contracts))('%s', (name, { access, input }) => {
-  const sound = acceptedBy(input);
-  afterEach(async () => expect(await everythingStored()).toEqual(before));
+afterEach(async () => expect(await readAllDocuments()).toEqual(initialDocuments));
+
+describe.each(Object.entries(contracts))('%s', (name, { access, input: schema }) => {
+  const validInput = generateValidInput(schema);
 
   test('refuses missing, mistyped and oversized input', async () => {
-    expect(v.safeParse(input, sound).issues).toBeUndefined();
-    const cases = { nothing: undefined, 'a text': 'text' };
-    for (const field of Object.keys(sound)) {
-      for (const [fault, value] of Object.entries(IMPLAUSIBLE))
-        cases[`${field} as ${fault}`] = { ...sound, [field]: value };
-      if (/id$/i.test(field)) cases[`${field} as a path`] = { ...sound, [field]: 'a/b/c' };
-      if (!v.is(input, {})) cases['no fields'] = {};
-    }
-    for (const [fault, data] of Object.entries(cases)) {
-      expect([fault, await outcomeOf(staff, name, data)]).toEqual([fault, 'invalid-input']);
-    }
+    expect(v.safeParse(schema, validInput).issues).toBeUndefined();
+    for (const [description, data] of Object.entries(generateInvalidInputs(schema, validInput)))
+      expect([description, await getRefusalReason(staff, name, data)]).toEqual([
+        description,
+        'invalid-input',
+      ]);
   });
 
-  if (access === 'anyone') return;
+  if (access !== 'anyone')
+    test('refuses an unauthenticated caller', async () => {
+      expect(await getRefusalReason(null, name, validInput)).toBe('signed-out');
+    });
 
-  test('refuses callers without the standing', async () => {
-    const aimed = { ...sound, ...('bookingId' in sound && { bookingId: booking.id }) };
-    expect(await outcomeOf(null, name, aimed)).toBe('signed-out');
-    if (access !== 'verified') expect(await outcomeOf({ id: 'deleted' }, name, aimed)).toBe('signed-out');
-    if (access === 'staff') expect(await outcomeOf(player, name, aimed)).toBe('not-staff');
-    if ('bookingId' in sound) {
-      expect(await outcomeOf(access === 'staff' ? otherStaff : stranger, name, aimed)).toMatch(
-        /^(not-allowed|not-found|other-venue)$/,
-      );
-    }
-  });
+  if (access === 'member' || access === 'staff')
+    test('refuses a uid that has no user document', async () => {
+      expect(await getRefusalReason({ id: 'deleted' }, name, validInput)).toBe('signed-out');
+    });
+
+  if (access === 'staff')
+    test('refuses a member with no staffVenueId', async () => {
+      expect(await getRefusalReason(player, name, validInput)).toBe('not-staff');
+    });
+
+  if ('bookingId' in validInput)
+    test("refuses another member's or venue's bookingId", async () => {
+      const caller = access === 'staff' ? otherStaff : otherPlayer;
+      const reason = await getRefusalReason(caller, name, { ...validInput, bookingId: booking.id });
+      expect(['not-allowed', 'other-venue', 'invitation-gone']).toContain(reason);
+    });
 });

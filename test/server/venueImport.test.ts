@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { venueIdOf } from '../../admin/venues/venueCode';
 import { adminOn, writeTimesIn } from '../support/adminRun';
 import { expectSchedulesToMatchBookings } from '../support/scheduleInvariant';
-import { createSheetFolder, manyVenues, SOLBAT } from '../support/venueSheets';
+import { createSheetFolder, generateVenueRows, SOLBAT } from '../support/venueSheets';
 import { at, createWorld, expectRefusal, tally, TODAY } from '../support/world';
 
 const { csv, remove } = createSheetFolder();
@@ -57,7 +57,7 @@ test('an import creates the venue and its bays', async () => {
 
 test('importing the same file twice writes nothing the second time', async () => {
   const { world, importAgain } = await imported();
-  const first = await importAgain(manyVenues(50));
+  const first = await importAgain(generateVenueRows(50));
   expect(first.stderr).toMatch(/^\d0 of 50\n\d0 of 50\n50 of 50\n$/);
   expect(first.stdout).toContain(
     '1 venue that the sheet lacks: 대구-솔밭\nImported: 50 new, 0 changed, 0 unchanged.',
@@ -65,7 +65,7 @@ test('importing the same file twice writes nothing the second time', async () =>
   const before = await writeTimesIn(world);
   expect(before).toHaveLength(5 + 50 * 8);
 
-  expect((await importAgain(manyVenues(50))).stdout).toContain('0 new, 0 changed, 50 unchanged');
+  expect((await importAgain(generateVenueRows(50))).stdout).toContain('0 new, 0 changed, 50 unchanged');
   expect(await writeTimesIn(world)).toEqual(before);
 });
 
@@ -97,7 +97,7 @@ test('one bad row at the end exits 1 and writes nothing', async () => {
   const world = createWorld();
   const { code, stderr } = await adminOn(world)(
     'import-venues',
-    csv([...manyVenues(50), { '일반 요금': '' }]),
+    csv([...generateVenueRows(50), { '일반 요금': '' }]),
   );
   expect([code, stderr]).toEqual([1, expect.stringContaining('Row 52, column 일반 요금')]);
   expect(await writeTimesIn(world)).toEqual([]);

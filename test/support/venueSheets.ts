@@ -34,7 +34,7 @@ export const DISTRICTS = regions.flatMap((province) =>
 );
 
 /** Venues of six bays, spread over every district. */
-export const manyVenues = (count, prefix = 'v') =>
+export const generateVenueRows = (count, prefix = 'v') =>
   Array.from({ length: count }, (_, index) => {
     const { province, name, lat, lon } = DISTRICTS[index % DISTRICTS.length];
     const place = { 주소: `${province} ${name} 견본로 ${index + 1}`, 위도: lat, 경도: lon };

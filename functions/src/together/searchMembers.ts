@@ -9,9 +9,9 @@ import { transact } from '../store/transact';
 import { canReach, requireUpcomingHost } from './guards';
 
 export const searchMembers: Handler<'searchMembers'> = async (server, { bookingId, text }, host) => {
-  const search = parseMemberSearch(text) ?? refuse('invalid-search');
   const booking = (await readRecord(server, 'bookings', bookingId)) ?? refuse('not-found');
   requireUpcomingHost(booking, host, server.clock.now());
+  const search = parseMemberSearch(text) ?? refuse('invalid-search');
   const limits = [
     { key: `recent searches by ${host.id}`, ...RATES.searchBurst },
     { key: `searches by ${host.id}`, ...RATES.searches },
