@@ -4,11 +4,10 @@ import type { Booking } from '../records/booking';
 import { CLOSURE_REASONS, GRADES } from '../records/venue';
 import { cancelReason, guestName, guestPhone } from '../staff/typed';
 import { settingsChange } from '../staff/venueSettings';
-import { MINUTE } from '../time';
+import { DAY, MINUTE } from '../time';
 import { clientMadeId, contract, instant, recordId, wholeNumber, won } from './contract';
 
 const wholeMinute = v.pipe(instant, v.multipleOf(MINUTE));
-const aboveZero = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 
 const aboutBooking = <Entries extends v.ObjectEntries>(entries: Entries) =>
   contract('staff', v.object({ bookingId: recordId, ...entries })).answers<{ booking: Booking }>();
@@ -22,11 +21,11 @@ export const staffCalls = {
   reinstateBooking: aboutBooking({ bayId: recordId }),
   moveBooking: aboutBooking({ bayId: recordId, start: wholeMinute }),
   /** `games` is the count with the new game, so a repeat adds none. */
-  addGame: aboutBooking({ games: aboveZero }),
+  addGame: aboutBooking({ games: wholeNumber(2, DAY / MINUTE) }),
   cancelAtVenue: aboutBooking({ reason: cancelReason }),
 
   /** `paidSoFar` is all the cash that staff saw as paid, online and at the counter. */
-  markPaid: aboutBooking({ amount: aboveZero, paidSoFar: won }),
+  markPaid: aboutBooking({ amount: v.pipe(won, v.minValue(1)), paidSoFar: won }),
   undoPaid: aboutBooking({ paidSoFar: won }),
   settleCounterRefund: aboutBooking({}),
   /** Nicknames by staff id. They are looked up, not stored, so none outlives its account. */
@@ -50,6 +49,10 @@ export const staffCalls = {
       expectedTotal: won,
     }),
   ).answers<{ booking: Booking }>(),
+  updateGuestContact: contract(
+    'staff',
+    v.object({ bookingId: recordId, name: guestName, phone: guestPhone }),
+  ).answers(),
 
   closeBay: contract(
     'staff',

@@ -77,3 +77,12 @@ export const staffNewsSince = (venueId: string, since: Instant) =>
     orderBy: [['staffNewsAt', 'asc']],
     limit: MOST_NEWS,
   });
+
+export const selectGuestContactsBefore = (day: Day) =>
+  select('bookingContacts', {
+    where: [
+      ['userId', '==', null],
+      ['day', '<', day],
+    ],
+    orderBy: [['day', 'asc']],
+  });

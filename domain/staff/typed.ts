@@ -4,9 +4,11 @@ import * as v from 'valibot';
 export const MAX_GUEST_NAME = 20;
 export const MAX_CANCEL_REASON = 100;
 
+const boundedString = v.pipe(v.string(), v.maxLength(1000));
+
 const oneLine = (most: number) =>
   v.pipe(
-    v.string(),
+    boundedString,
     v.normalize('NFC'),
     v.transform((typed) => typed.replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').trim()),
     v.check((line) => [...line].length <= most),
@@ -26,7 +28,7 @@ const nationalPartOf = (typed: string) => KOREAN_NUMBER.exec(typed.replace(/\D/g
 
 /** E.164, or null when left blank. */
 export const guestPhone = v.pipe(
-  v.string(),
+  boundedString,
   v.normalize('NFKC'),
   v.trim(),
   v.check((typed) => typed === '' || nationalPartOf(typed) !== undefined),

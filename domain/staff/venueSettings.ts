@@ -19,7 +19,7 @@ export const calendarDay = v.pipe(
 export const gamePrice = wholeNumber(GAME_PRICE.min, GAME_PRICE.max);
 
 /** Only what changes is sent, so that two staff editing different things keep both edits. */
-export const settingsChange = v.object({
+export const settingsChange = v.strictObject({
   openTime: v.exactOptional(clockTime),
   closeTime: v.exactOptional(clockTime),
   daysOff: v.exactOptional(v.pipe(v.array(wholeNumber(0, 6)), v.maxLength(7))),

@@ -79,6 +79,10 @@ test('a walk-in takes 3 taps and a phone booking 6, and each bay state does the 
   await tapping(/^2번 타석/, /^예약됨/, '오후', '4시', '4:20', '예약 적기')(desk);
   await desk.sees('전화 손님');
   expect(desk.taps).toBe(3 + 6);
+  await desk.tap('이름·번호 고치기');
+  await desk.field(/^이름/).fill('박 선생님');
+  await desk.tap('저장하기');
+  await desk.sees('박 선생님');
   await desk.tap('뒤로');
   await offers(desk, '2번 타석, 빈 타석, 오후 4:20 예약');
 

@@ -1,7 +1,8 @@
 import * as queries from '@domain/queries/staff';
 import { as, isAllowed, memberRecord, MEMBERS, store, VENUE } from './support/accessTable';
 
-const builders = Object.entries(queries).filter(([, builder]) => typeof builder === 'function');
+const { selectGuestContactsBefore: _serverOnlyQuery, ...clientQueries } = queries;
+const builders = Object.entries(clientQueries).filter(([, builder]) => typeof builder === 'function');
 
 const read = (who, { collection, where }) =>
   isAllowed(where.reduce((query, filter) => query.where(...filter), as(who).collection(collection)).get());

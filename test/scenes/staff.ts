@@ -53,6 +53,18 @@ export const scenes = [
     path: staffPath(''),
     act: tapping('날짜', /^내일/),
   },
+  {
+    name: 'scan',
+    route: 'StaffCheckIn',
+    path: staffPath(''),
+    async act(phone) {
+      await phone.page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = async () => document.createElement('canvas').captureStream();
+      });
+      await phone.tap('도착 확인하기');
+      await phone.page.locator('video').waitFor();
+    },
+  },
   { name: 'code', route: 'StaffCheckIn', path: staffPath('/check-in'), act: tapping(...'4829') },
   {
     name: 'arrived',
@@ -106,5 +118,21 @@ export const scenes = [
   { name: 'refunds', route: 'StaffRefunds', as: 'manager', path: staffPath('/refunds'), states: true },
   { name: 'totals', route: 'StaffTotals', path: staffPath('/totals'), states: true },
   { name: 'settings', route: 'StaffSettings', path: staffPath('/settings') },
+  { name: 'extra-game', route: 'StaffBooking', as: 'manager', path: dueBooking, act: tapping('1게임 추가') },
+  {
+    name: 'guest-contact',
+    route: 'StaffBooking',
+    as: 'manager',
+    path: dueBooking,
+    act: tapping('이름·번호 고치기'),
+  },
+  { name: 'days-off', route: 'StaffSettings', path: staffPath('/settings'), act: tapping(/^매주/, '월요일') },
+  {
+    name: 'closed-dates',
+    route: 'StaffSettings',
+    path: staffPath('/settings'),
+    act: tapping(/^임시/, '휴무일 더하기', /^내일/),
+  },
+  { name: 'price', route: 'StaffSettings', path: staffPath('/settings'), act: tapping(/^프리미엄/) },
   { name: 'hours', route: 'StaffSettings', path: staffPath('/settings'), act: tapping(/^영업시간/) },
 ].map(ofStaff);

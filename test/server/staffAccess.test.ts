@@ -5,8 +5,8 @@ import { counterScene } from '../support/counterScene';
 import { at, tally } from '../support/world';
 
 test('a player, staff of another venue and staff whose link was just removed are refused every staff call', async () => {
-  const { world, venue, player, staff, counter, book } = await counterScene();
-  const booking = await counter.markPaid(await book(at('14:00')));
+  const { world, venue, player, staff, counter } = await counterScene();
+  const booking = await counter.markPaid(await counter.book(at('14:00')));
   const rival = await world.addMember({ staffVenueId: (await world.addVenue()).id });
   await world.put('users', { ...staff, ...staffLink(null) });
   world.setTime(at('13:50'));
@@ -26,6 +26,8 @@ test('a player, staff of another venue and staff whose link was just removed are
     amount: 10000,
     paidSoFar: 10000,
     reason: 'repair',
+    name: '김말순',
+    phone: '',
     change: { minutesPerGame: 20 },
   };
   const everything = () =>

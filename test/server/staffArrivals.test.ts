@@ -203,6 +203,37 @@ describe('a guest', () => {
     await expectRefusal(counter.book(at('15:00'), request), 'id-reused');
   });
 
+  test('has a contact that staff can update', async () => {
+    const { world, staff, counter } = await counterScene();
+    const { id: bookingId } = await counter.book(at('14:00'));
+    await world.call(staff, 'updateGuestContact', { bookingId, name: '김말순', phone: '010 0000 2468' });
+    expect(await world.get('bookingContacts', bookingId)).toMatchObject({
+      name: '김말순',
+      phone: '+821000002468',
+    });
+  });
+
+  test('is the only kind of booking that updateGuestContact accepts', async () => {
+    const { world, staff, book } = await counterScene();
+    const { id: bookingId } = await book(at('14:00'));
+    await expectRefusal(
+      world.call(staff, 'updateGuestContact', { bookingId, name: '김말순', phone: '' }),
+      'not-allowed',
+    );
+  });
+
+  test.each([
+    ['retained through day 90', at('23:59') + 90 * DAY, ['app', 'phone']],
+    ['deleted on day 91', at('00:00') + 91 * DAY, ['app']],
+  ])('has a contact that is %s after the day of play', async (_outcome, sweepTime, expectedSources) => {
+    const { world, counter, book } = await counterScene();
+    const bookings = [await book(at('15:00')), await counter.book(at('14:00'))];
+    await world.sweepAt(sweepTime);
+    const contactIds = (await world.all('bookingContacts')).map(({ id }) => id);
+    const bookingsWithContact = bookings.filter(({ id }) => contactIds.includes(id));
+    expect(bookingsWithContact.map(({ source }) => source)).toEqual(expectedSources);
+  });
+
   test('is held to the limits of an app booking', async () => {
     const { world, counter } = await counterScene();
     await expectRefusal(counter.book(null), 'outside-hours');

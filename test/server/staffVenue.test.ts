@@ -125,6 +125,7 @@ describe('a change of settings', () => {
   test('takes only settings, and only sound ones', async () => {
     const { world, venue, counter } = await counterScene();
     for (const change of [
+      { name: '다른 이름' },
       { openTime: '25:00' },
       { daysOff: [7] },
       { closedDates: ['2027-02-30'] },
@@ -134,7 +135,6 @@ describe('a change of settings', () => {
       { pricePerGame: { gold: 5000 } },
     ])
       await expectRefusal(counter.saveSettings(change), 'invalid-input');
-    await counter.saveSettings({ name: '다른 이름', bays: [], hidden: true });
     expect(await world.get('venues', venue.id)).toEqual(venue);
   });
 });

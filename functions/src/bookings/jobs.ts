@@ -2,6 +2,7 @@ import { nextReminderAt, reminderKindAt } from '@domain/booking/reminders';
 import { dueBookings, dueSchedules } from '@domain/queries/schedules';
 import { notifyParty } from '../notices/notify';
 import { withVenueBook } from '../schedules/withVenueBook';
+import { deleteExpiredGuestContacts } from '../staff/guestContacts';
 import { dueJob } from '../sweep/dueJob';
 import { currentBooking } from './changeBooking';
 import { storeBooking } from './storeBooking';
@@ -26,4 +27,5 @@ export const bookingJobs = [
   dueJob(dueSchedules, (server, { id, venueId, day }) =>
     withVenueBook(server, venueId, (book) => book.spansOn(day), [['schedules', id]]),
   ),
+  deleteExpiredGuestContacts,
 ];

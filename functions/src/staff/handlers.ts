@@ -6,6 +6,7 @@ import type { HandlersOf } from '../calls/handler';
 import { bookForGuest } from './bookForGuest';
 import { checkIn } from './checkIn';
 import { closeBay, reopenBay } from './closures';
+import { updateGuestContact } from './guestContacts';
 import { nameCashiers } from './nameCashiers';
 import { changeOwnBooking } from './ownVenue';
 import { addGame, moveBooking, reinstateBooking } from './rearrange';
@@ -18,6 +19,7 @@ export const staffHandlers: HandlersOf<typeof staffCalls> = {
   addGame,
   nameCashiers,
   bookForGuest,
+  updateGuestContact,
   closeBay,
   reopenBay,
   saveVenueSettings,

@@ -7,11 +7,13 @@ import { Grid } from '../layout/Grid';
 interface BayChoicesProps {
   bays: BaySummary[];
   selectedId: string | null | undefined;
+  /** When moving a booking, the bay that it occupies now. */
+  currentBayId?: string;
   hasRoom(bay: BaySummary): boolean;
   onSelect(bay: BaySummary): void;
 }
 
-export function BayChoices({ bays, selectedId, hasRoom, onSelect }: BayChoicesProps) {
+export function BayChoices({ bays, selectedId, currentBayId, hasRoom, onSelect }: BayChoicesProps) {
   const { t } = useWording();
   return (
     <>
@@ -23,7 +25,11 @@ export function BayChoices({ bays, selectedId, hasRoom, onSelect }: BayChoicesPr
             <Choice
               key={bay.id}
               label={t('units.bayNumber', { label: bay.label })}
-              detail={free ? t(`units.grades.${bay.grade}`) : t('staff.guest.bayTaken')}
+              detail={
+                free
+                  ? t(`units.grades.${bay.grade}`)
+                  : t(bay.id === currentBayId ? 'staff.move.currentBay' : 'staff.guest.bayTaken')
+              }
               selected={bay.id === selectedId}
               disabled={!free}
               onPress={() => onSelect(bay)}

@@ -4,11 +4,9 @@ import type { Venue } from '@domain/records/venue';
 import { reasonOf } from '@domain/refusal';
 import { firstBookableDay } from '@domain/schedule/offers';
 import { placeGuest, type GuestRequest } from '@domain/staff/guestBooking';
-import { guestName, guestPhone } from '@domain/staff/typed';
 import type { Instant } from '@domain/time';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import * as v from 'valibot';
 import { useCall } from '../useCall';
 import { useSchedule } from '../venue/useSchedule';
 import { useDeskDay } from './useDeskBookings';
@@ -25,21 +23,18 @@ export function useGuestForm(venue: Venue, from: GuestFormStart, onBooked: (book
   const now = useMinute();
   const { today, day: deskDay } = useDeskDay(venue, from.day);
   const [id] = useState(() => randomUUID());
-  const [submitted, setSubmitted] = useState(false);
   const [form, setForm] = useState(() => ({
     day: deskDay > today ? deskDay : firstBookableDay(venue, now),
     start: null as Instant | null,
     games: null as number | null,
     headcount: DEFAULT_HEADCOUNT,
     bayId: venue.bays.find((bay) => bay.id === from.bayId)?.id ?? null,
-    name: '',
-    phone: '',
   }));
   const schedule = useSchedule(venue.id, from.walkIn ? today : form.day);
   // An earlier try went through though its answer was lost, and the form was changed since.
   const book = useCall('bookForGuest', (error) => reasonOf(error) === 'id-reused' && onBooked(id));
 
-  const { start, headcount, bayId, name, phone } = form;
+  const { start, headcount, bayId } = form;
   const placeWith = (change: Partial<GuestRequest> & { games: number }) =>
     placeGuest(venue, schedule.data ?? {}, { start, headcount, bayId, ...change }, now);
   const lacksRoomForUsual = from.walkIn && placeWith({ games: DEFAULT_GAMES }).problem !== null;
@@ -50,17 +45,11 @@ export function useGuestForm(venue: Venue, from: GuestFormStart, onBooked: (book
     pricePerGame: (place?.bay && venue.pricePerGame[place.bay.grade]) ?? 0,
     games,
   }).total;
-  const wrong = {
-    name: !v.safeParse(guestName, name).success,
-    phone: !v.safeParse(guestPhone, phone).success,
-  };
 
-  async function submit() {
-    setSubmitted(true);
-    if (!place?.bay || wrong.name || wrong.phone) return;
+  async function submit(guest: { name: string; phone: string }) {
+    if (!place?.bay) return;
     const request = { start, games, headcount, bayId, grade: place.bay.grade };
-    if (await book.run({ id, venueId: venue.id, ...request, name, phone, expectedTotal: total }))
-      onBooked(id);
+    if (await book.run({ id, venueId: venue.id, ...request, ...guest, expectedTotal: total })) onBooked(id);
   }
 
   return {
@@ -71,8 +60,6 @@ export function useGuestForm(venue: Venue, from: GuestFormStart, onBooked: (book
     total,
     problemAt: (slot: Instant) => placeWith({ games, start: slot }).problem,
     fitsIn: (other: string) => !hasStart || placeWith({ games, bayId: other }).problem === null,
-    wrong,
-    submitted,
     submit,
     busy: book.busy,
     error: book.error,

@@ -96,6 +96,7 @@ When you pay in the app, KakaoPay or the card gateway gets the order's id, name 
         text: `Deleting your account erases your number, nickname, scores, points, coupons, passes and notices at once. Copies in backups are gone within 30 days.
 As the E-Commerce Act requires, payment records are kept apart for five years, without your name or number, and then erased.
 Past bookings stay in the venue's records with nothing to say whose they were, and chat messages stay without their author.
+A name or number that you give a venue by telephone or at its counter is erased 90 days after the day of play.
 Sign-in codes and attempt counts are stored only in scrambled form, and erased within days.`,
       },
       onPhone: {

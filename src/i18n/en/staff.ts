@@ -117,12 +117,13 @@ export const staff: Translation<typeof ko.staff> = {
   },
   guest: {
     whichBay: 'Bay',
-    bayTaken: 'No room',
+    bayTaken: 'Not free',
     name: 'Name (optional)',
     nameTooLong: 'A name can have up to {{most}} characters.',
     phone: 'Phone number (optional)',
     phoneWrong:
       'Type the whole number, from 010 or the area code. If you only know its end, add that to the name.',
+    editContact: 'Edit name or number',
     noRoom: 'No bay is free for that long. Change the bay, the time or the games.',
     book: 'Save booking',
     seat: 'Start play',
@@ -133,6 +134,8 @@ export const staff: Translation<typeof ko.staff> = {
   move: {
     open: 'Move',
     title: 'Move it where?',
+    currentBay: 'Now here',
+    noOtherBay: 'No other bay is free at the same time. Choose another time.',
     sameTime: 'Same time',
     otherTime: 'Another time',
     samePrice: 'The price stays the same in a bay of another grade.',
@@ -193,7 +196,7 @@ export const staff: Translation<typeof ko.staff> = {
     partial: 'There are many bookings, so the search stopped at {{day}}. Change the date to search further.',
   },
   totals: {
-    open: 'Totals, setup',
+    open: 'Manage',
     title: 'Totals: {{day}}',
     bookings: 'Bookings',
     games: 'Games',

@@ -28,6 +28,7 @@ import { CheckInOffer } from './booking/CheckInOffer';
 import { CounterMoney } from './booking/CounterMoney';
 import { EndPlayQuestion } from './booking/EndPlayQuestion';
 import { ExtraGameSheet } from './booking/ExtraGameSheet';
+import { GuestContactEditor } from './booking/GuestContactEditor';
 import { ReinstateSheet } from './booking/ReinstateSheet';
 
 function BookingAtCounter({ venue, entry }: BookingPageProps) {
@@ -104,6 +105,9 @@ function BookingAtCounter({ venue, entry }: BookingPageProps) {
           onPress={() => setSheet('endPlay')}
           needsServer
         />
+      )}
+      {contact && booking.source !== 'app' && (
+        <GuestContactEditor key={`${contact.name} ${contact.phone}`} contact={contact} />
       )}
       {booking.status !== 'cancelled' && <CancelAtVenue booking={booking} />}
 

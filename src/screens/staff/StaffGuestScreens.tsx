@@ -1,7 +1,6 @@
 // Phone and walk-in bookings share a form. A walk-in has no time to choose.
 import { PartySize } from '@/components/booking/PartySize';
 import { Callout } from '@/components/controls/Callout';
-import { Field } from '@/components/controls/Field';
 import { Problem } from '@/components/controls/Problem';
 import { Words } from '@/components/controls/Words';
 import { AskFirst } from '@/components/layout/AskFirst';
@@ -9,11 +8,11 @@ import { Fact } from '@/components/layout/Fact';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { BayChoices } from '@/components/staff/BayChoices';
 import { StartPicker } from '@/components/staff/StartPicker';
+import { useGuestContactForm } from '@/components/staff/useGuestContactForm';
 import { useGuestForm, type GuestFormStart } from '@/hooks/staff/useGuestForm';
 import { useMinute } from '@/hooks/staff/useMinute';
 import { useWording } from '@/i18n/useWording';
 import type { Venue } from '@domain/records/venue';
-import { MAX_GUEST_NAME } from '@domain/staff/typed';
 import { dayOf } from '@domain/time';
 import {
   StackActions,
@@ -23,7 +22,6 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
 import { AtOwnVenue } from './AtOwnVenue';
 
 function GuestForm({ venue, ...from }: GuestFormStart & { venue: Venue }) {
@@ -31,8 +29,7 @@ function GuestForm({ venue, ...from }: GuestFormStart & { venue: Venue }) {
   const navigation = useNavigation();
   const now = useMinute();
   const isBooked = useRef(false);
-  const nameField = useRef<TextInput>(null);
-  const phoneField = useRef<TextInput>(null);
+  const contactForm = useGuestContactForm();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const guest = useGuestForm(venue, from, (bookingId) => {
     isBooked.current = true;
@@ -40,18 +37,16 @@ function GuestForm({ venue, ...from }: GuestFormStart & { venue: Venue }) {
       from.walkIn ? StackActions.popTo('StaffDesk') : StackActions.replace('StaffBooking', { bookingId }),
     );
   });
-  const { form, change, place, wrong, submitted, busy } = guest;
-  usePreventRemove(Boolean(form.name || form.phone), ({ data }) =>
+  const { form, change, place, busy } = guest;
+  usePreventRemove(Boolean(contactForm.values.name || contactForm.values.phone), ({ data }) =>
     isBooked.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
 
   // While it is being saved, the booking itself may be what fills the bay.
   const problem = busy ? null : place?.problem;
 
-  function submit() {
-    if (wrong.name) nameField.current?.focus();
-    else if (wrong.phone) phoneField.current?.focus();
-    return guest.submit();
+  async function submitBooking() {
+    if (contactForm.validateFields()) await guest.submit(contactForm.values);
   }
 
   return (
@@ -90,7 +85,7 @@ function GuestForm({ venue, ...from }: GuestFormStart & { venue: Venue }) {
       }
       action={{
         label: t(from.walkIn ? 'staff.guest.seat' : 'staff.guest.book'),
-        onPress: submit,
+        onPress: submitBooking,
         disabled: !place?.bay && !busy,
         busy,
         needsServer: true,
@@ -115,25 +110,7 @@ function GuestForm({ venue, ...from }: GuestFormStart & { venue: Venue }) {
         hasRoom={(bay) => guest.fitsIn(bay.id)}
         onSelect={(bay) => change({ bayId: bay.id })}
       />
-      <Field
-        ref={nameField}
-        label={t('staff.guest.name')}
-        value={form.name}
-        onChangeText={(name) => change({ name })}
-        autoComplete="off"
-        returnKeyType="next"
-        onSubmitEditing={() => phoneField.current?.focus()}
-        error={submitted && wrong.name ? t('staff.guest.nameTooLong', { most: MAX_GUEST_NAME }) : null}
-      />
-      <Field
-        ref={phoneField}
-        label={t('staff.guest.phone')}
-        value={form.phone}
-        onChangeText={(phone) => change({ phone })}
-        autoComplete="off"
-        inputMode="tel"
-        error={submitted && wrong.phone ? t('staff.guest.phoneWrong') : null}
-      />
+      {contactForm.fields}
       {leaving && (
         <AskFirst
           question={t('staff.guest.leaveQuestion')}

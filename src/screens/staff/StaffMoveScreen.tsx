@@ -101,11 +101,15 @@ function Move({ venue, entry }: BookingPageProps) {
             <BayChoices
               bays={venue.bays}
               selectedId={bay?.id}
+              currentBayId={start === booking.start ? booking.bayId : undefined}
               hasRoom={(each) => free.includes(each)}
               onSelect={(each) => setChosenId(each.id)}
             />
           )}
         </Loaded>
+      )}
+      {!otherTime && schedule.data && !bay && mayRearrange(booking) && (
+        <Callout tone="booked">{t('staff.move.noOtherBay')}</Callout>
       )}
       {bay && bay.grade !== booking.grade && <Callout>{t('staff.move.samePrice')}</Callout>}
       {day !== booking.day && <Callout>{t('staff.move.newCode')}</Callout>}

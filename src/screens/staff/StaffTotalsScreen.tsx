@@ -7,6 +7,7 @@ import { Heading } from '@/components/layout/Heading';
 import { Loaded } from '@/components/layout/Loaded';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { deskDayName } from '@/components/staff/deskWords';
+import { LargeAmount } from '@/components/staff/LargeAmount';
 import { useDeskDay, useDeskEntries } from '@/hooks/staff/useDeskBookings';
 import { useWording } from '@/i18n/useWording';
 import { palette } from '@/theme/palette';
@@ -39,9 +40,7 @@ function Totals({ venue, linkedDay }: { venue: Venue; linkedDay?: string }) {
           <>
             <Card tone="brand">
               <Words>{t('staff.totals.atCounter')}</Words>
-              <Words size="figure" color={palette.gold}>
-                {say.won(atCounter)}
-              </Words>
+              <LargeAmount amount={atCounter} color={palette.gold} />
               {refundsDue > 0 && <Fact label={t('staff.totals.refundsDue')} value={say.won(refundsDue)} />}
               <Fact label={t('staff.totals.online')} value={say.won(online)} />
               <Fact label={t('staff.totals.due')} value={say.won(due)} />

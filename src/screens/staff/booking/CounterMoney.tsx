@@ -6,6 +6,7 @@ import { Words } from '@/components/controls/Words';
 import { Card } from '@/components/layout/Card';
 import { Fact } from '@/components/layout/Fact';
 import { Row } from '@/components/layout/Row';
+import { LargeAmount } from '@/components/staff/LargeAmount';
 import { useCall } from '@/hooks/useCall';
 import { useWording } from '@/i18n/useWording';
 import { palette } from '@/theme/palette';
@@ -18,13 +19,11 @@ import checkCircle from '@iconify-icons/mdi/check-circle';
 import { CounterPayments } from './CounterPayments';
 import { GiveBackButton } from './GiveBackButton';
 
-function LargeAmount({ label, amount, color }: { label: string; amount: string; color: string }) {
+function BalanceRow({ label, amount, color }: { label: string; amount: number; color: string }) {
   return (
     <Row spread>
       <Words bold>{label}</Words>
-      <Words size="figure" color={color}>
-        {amount}
-      </Words>
+      <LargeAmount amount={amount} color={color} />
     </Row>
   );
 }
@@ -37,10 +36,8 @@ export function CounterMoney({ booking, isMainAction }: { booking: Booking; isMa
   const owed = counterRefundOwed(booking);
 
   function balance() {
-    if (amount > 0)
-      return <LargeAmount label={t('staff.money.due')} amount={say.won(amount)} color={palette.green} />;
-    if (owed > 0)
-      return <LargeAmount label={t('staff.money.refundDue')} amount={say.won(owed)} color={palette.red} />;
+    if (amount > 0) return <BalanceRow label={t('staff.money.due')} amount={amount} color={palette.green} />;
+    if (owed > 0) return <BalanceRow label={t('staff.money.refundDue')} amount={owed} color={palette.red} />;
     if (booking.paidAt !== null && !refund)
       return <Callout icon={checkCircle}>{t('staff.money.paid')}</Callout>;
     return (
