@@ -1,5 +1,6 @@
 // The dev entry of the app: the emulators' addresses, the stand-ins and the dev panel.
 import { createApp } from '@/App';
+import { routeGroups } from '@/navigation/routes';
 import { firebase } from '@/services/firebase/connection';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { registerRootComponent } from 'expo';
@@ -23,8 +24,8 @@ connectAuthEmulator(auth, `http://${HOST}:${ports.auth}`, { disableWarnings: tru
 connectFirestoreEmulator(db, HOST, ports.firestore);
 connectFunctionsEmulator(functions, HOST, ports.functions);
 startPolling();
-// Lets screenshots and audits change text size and language under an open screen.
-Object.assign(globalThis, { deviceStore });
+// Browser tests set textScale and language through deviceStore, and check route coverage against routeGroups.
+Object.assign(globalThis, { deviceStore, routeGroups });
 
 registerRootComponent(() => (
   <DevFrame>

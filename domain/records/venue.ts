@@ -5,7 +5,6 @@ export type Grade = (typeof GRADES)[number];
 export type BayState = 'free' | 'inUse' | 'booked' | 'closed';
 /** Why a bay is closed: the `ref` of its `closed` span. */
 export const CLOSURE_REASONS = ['repair', 'cleaning', 'event', 'other'] as const;
-export type ClosureReason = (typeof CLOSURE_REASONS)[number];
 
 /** What a venue lists of each bay, so that a booking reads no bay documents. */
 export interface BaySummary {

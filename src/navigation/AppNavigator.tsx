@@ -14,19 +14,8 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
 import { useState } from 'react';
-import { bookingRoutes } from './routes/booking';
-import { homeRoutes } from './routes/home';
-import { roundRoutes } from './routes/round';
-import { legalRoutes, settingsRoutes } from './routes/settings';
-import { signInRoutes } from './routes/signIn';
-import { staffRoutes } from './routes/staff';
-import { togetherRoutes } from './routes/together';
-import { venueRoutes } from './routes/venue';
-import { counterPassRoutes, walletRoutes } from './routes/wallet';
+import { routeGroups } from './routes';
 import { ScreenPlacement } from './ScreenPlacement';
-
-const useIsMember = () => useSession().stage === 'member';
-const useIsStaff = () => Boolean(useSession().record.data?.staffVenueId);
 
 const FADE = { animation: 'timing', config: { duration: 120 } } as const;
 
@@ -38,22 +27,7 @@ const AppStack = createStackNavigator({
     cardStyle: { flex: 1 },
   },
   screenLayout: ({ route, children }) => <ScreenPlacement routeName={route.name}>{children}</ScreenPlacement>,
-  groups: {
-    Member: {
-      if: useIsMember,
-      screens: {
-        ...homeRoutes,
-        ...venueRoutes,
-        ...bookingRoutes,
-        ...walletRoutes,
-        ...togetherRoutes,
-        ...roundRoutes,
-        ...settingsRoutes,
-      },
-    },
-    Staff: { if: useIsStaff, screens: { ...staffRoutes, ...counterPassRoutes } },
-    Anyone: { screens: { ...signInRoutes, ...legalRoutes } },
-  },
+  groups: routeGroups,
 });
 
 declare global {
@@ -70,14 +44,16 @@ function Screens() {
   const { t } = useWording();
   const navigator = useNavigationContainerRef<ParamListBase>();
   const [ready, setReady] = useState(false);
-  const canOpenNotices = useIsMember() && ready;
+  const { stage } = useSession();
+  const canOpenNotices = stage === 'member' && ready;
   usePushMessages(canOpenNotices ? (notice) => navigator.dispatch(actionOpening(notice)) : null);
   return (
     <Navigation
       ref={navigator}
       onReady={() => setReady(true)}
       theme={theme}
-      linking={{ enabled: true, prefixes: [createURL('/')] }}
+      // Disabled while the user document loads, or the browser's URL would be replaced before its route exists.
+      linking={{ enabled: stage !== 'opening', prefixes: [createURL('/')] }}
       documentTitle={{ formatter: () => t('general.appName') }}
     />
   );

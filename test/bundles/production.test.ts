@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DEV_PROJECT } from '../../dev/ports';
 import { TEST_LOGINS } from '../../dev/sample/logins';
+import { HAS_HERMES_COMPILER } from '../support/hermes';
 
 const DEV_ONLY = [
   DEV_PROJECT,
@@ -29,8 +30,8 @@ test.each([
   expect(['createBooking', ...DEV_ONLY].filter((text) => code.includes(text))).toEqual(['createBooking']);
 });
 
-test.each(['ios', 'android'])('the %s bundle is Hermes bytecode', (platform) => {
-  expect(
-    Buffer.from(codeIn(`dist-native/_expo/static/js/${platform}`).slice(0, 8), 'latin1').toString('hex'),
-  ).toBe('c61fbc03c103191f');
-});
+if (HAS_HERMES_COMPILER)
+  test.each(['ios', 'android'])('the %s bundle is Hermes bytecode', (platform) => {
+    const header = Buffer.from(codeIn(`dist-native/_expo/static/js/${platform}`).slice(0, 8), 'latin1');
+    expect(header.toString('hex')).toBe('c61fbc03c103191f');
+  });

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { showIn, VIEWS } from '../scenes/support/views';
-import { visitScenes } from '../scenes/support/visitScenes';
+import { AREAS, visitScenes } from '../scenes/support/visitScenes';
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
 
@@ -14,7 +14,25 @@ async function axeFaults(page) {
   );
 }
 
-visitScenes(async ({ page }, { name }) => {
+/** The navigator's URL patterns by route name. A route with no URL of its own matches any. */
+const getRoutePatterns = (page) =>
+  page.evaluate(() => {
+    const routes = Object.values(globalThis.routeGroups).flatMap(({ screens }) => Object.entries(screens));
+    return Object.fromEntries(routes.map(([name, { linking = '*' }]) => [name, `/${linking}`]));
+  });
+
+test('every route in the navigator has a scene', async ({ open }) => {
+  const { page } = await open(null);
+  const sceneRoutes = AREAS.flatMap(({ scenes }) => scenes.map(({ route }) => route));
+  expect(new Set(sceneRoutes)).toEqual(new Set(Object.keys(await getRoutePatterns(page))));
+});
+
+visitScenes(async ({ page }, { name, route }) => {
+  const routePatterns = await getRoutePatterns(page);
+  await page.waitForFunction(
+    (pathname) => new URLPattern({ pathname }).test(location.href),
+    routePatterns[route],
+  );
   for (const view of ['extra-large', 'double', 'english', 'large']) {
     await showIn(page, VIEWS[view]);
     await expect

@@ -110,6 +110,16 @@ test('a double tap, and a retry after a lost answer, make one booking', async ({
   expect(await stage.all('bookings')).toHaveLength(1);
 });
 
+test('a double tap on the summary does not confirm the booking', async ({ stage, open }) => {
+  const venue = await stage.addVenue();
+  const phone = await open(await stage.addMember());
+  await reachPayment(phone, venue);
+  await phone.tap('뒤로');
+  await phone.control('결제 방법 고르기').dblclick();
+  await expect(phone.control('예약 확정하기')).toBeEnabled();
+  expect(await stage.all('bookings')).toEqual([]);
+});
+
 test('acceptance 7: Cancel is offered 3 h before, and gives way to the phone number at 1 h', async ({
   stage,
   open,

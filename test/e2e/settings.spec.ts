@@ -33,7 +33,7 @@ test('settings take effect at once with the server unreachable, survive a restar
       searchable: false,
       notify: { bookings: true, reminders: false, together: true },
     });
-  for (const name of ['Back', 'My scores']) await phone.tap(name);
+  for (const name of ['Back', 'Scores']) await phone.tap(name);
   await phone.sees('No rounds yet');
 });
 

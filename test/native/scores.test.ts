@@ -38,7 +38,7 @@ test.each([
 
 test('an edit outlasts a full phone and a refusal by the server', async () => {
   await openApp('/scores/round-0/card', { records: { rounds } });
-  fireEvent.press(await screen.findByLabelText('3타 버디'));
+  fireEvent.press(await screen.findByLabelText('3타 버디'), { nativeEvent: {} });
   await sees('합계 69타');
   const setItem = AsyncStorage.setItem.getMockImplementation();
   AsyncStorage.setItem.mockImplementation((key, value) =>

@@ -1,12 +1,9 @@
 import { shiftDay } from '@domain/time';
-import { addSampleWallet } from '../../dev/sample/wallet';
 import { answerCheckout } from '../../dev/stand-ins/payments/answerCheckout';
 import { tapping } from '../e2e/support/steps';
 import { at, TODAY } from '../support/stack';
 
-export async function prepare(cast) {
-  const { stage, regular, home } = cast;
-  if ((await stage.all('passProducts')).length === 0) await addSampleWallet(stage, cast);
+export async function prepare({ stage, regular, home }) {
   const grand = await stage.addVenue({
     name: '팔공산 맑은 바람 프리미엄 스크린 파크골프 아카데미 2호점',
     grades: ['VIP', 'VIP'],

@@ -1,14 +1,12 @@
-import { addSampleRounds } from '../../dev/sample/rounds';
 import { giveRounds, recordShortRound, tapStrokes } from '../e2e/support/scoreSteps';
 import { tapping } from '../e2e/support/steps';
 
-export async function prepare({ stage, ...cast }) {
-  await addSampleRounds(stage, cast);
+export async function prepare({ stage, home }) {
   const [beginner, champion] = [await stage.addMember(), await stage.addMember()];
   const far = { venueId: 'far', venueName: '수성못 푸른 소나무 프리미엄 스크린 파크골프 아카데미 본점' };
   await giveRounds(stage, beginner, [212, 190, 201, 164, 170, 150, 141, 155, 120, 131], far);
   const [marathon] = await giveRounds(stage, beginner, [420], { ...far, holes: 36 });
-  await giveRounds(stage, champion, [61, 62], { venueId: cast.home.id, venueName: cast.home.name });
+  await giveRounds(stage, champion, [61, 62], { venueId: home.id, venueName: home.name });
   return { beginner, marathon, champion, newcomer: await stage.addMember() };
 }
 

@@ -1,12 +1,9 @@
 import { HOUR, shiftDay } from '@domain/time';
 import { addChat, partyOn } from '../../dev/sample/party';
-import { addSampleTogether } from '../../dev/sample/together';
 import { tapping } from '../e2e/support/steps';
 import { at, TOMORROW } from '../support/stack';
 
-export async function prepare(set) {
-  const { stage, home, companion, neighbours } = set;
-  await addSampleTogether(stage, set);
+export async function prepare({ stage, home, companion, neighbours }) {
   const [, jeongnam, okhui, chunsik, geumja] = neighbours;
   const [host, wordy, newcomer] = await Promise.all(
     ['복순', '열두글자별명을가진회원님', '새내기'].map((nickname) => stage.addMember({ nickname })),

@@ -21,7 +21,22 @@ interface FieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * Inside a Sheet, `value` passes through a portal and arrives one render after the keystroke. On a phone, TextInput
+ * would restore the stale text and interrupt Hangul composition, so the displayed text is also held locally.
+ */
+function useDisplayedText(value: string | undefined) {
+  const [displayedText, setDisplayedText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setDisplayedText(value);
+  }
+  return [value === undefined ? undefined : displayedText, setDisplayedText] as const;
+}
+
 export function Field({ label, icon, compact = !!icon, hint, error, size = 'body', ...input }: FieldProps) {
+  const [displayedText, setDisplayedText] = useDisplayedText(input.value);
   const [focused, setFocused] = useState(false);
   const { fontSize } = useFontMetrics(size);
   return (
@@ -35,6 +50,11 @@ export function Field({ label, icon, compact = !!icon, hint, error, size = 'body
           placeholder={compact ? label : undefined}
           placeholderTextColor={palette.inkSoft}
           {...input}
+          value={displayedText}
+          onChangeText={(text) => {
+            setDisplayedText(text);
+            input.onChangeText?.(text);
+          }}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[

@@ -9,6 +9,6 @@ const useNeedsNickname = () => useSession().stage === 'needsNickname';
 
 export const signInRoutes = {
   SignIn: { screen: SignInScreen, linking: 'sign-in', if: useIsSignedOut },
-  Opening: { screen: OpeningScreen, linking: 'opening', if: useIsOpening },
+  Opening: { screen: OpeningScreen, if: useIsOpening },
   Nickname: { screen: NicknameScreen, linking: 'welcome', if: useNeedsNickname },
 };

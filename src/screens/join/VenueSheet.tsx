@@ -20,7 +20,6 @@ interface Choosing {
   onSelect(venue: ChosenVenue): void;
 }
 
-// The typed text lives inside the sheet: passed in through its portal it would lag, which breaks Hangul.
 function VenueChoices({
   venues,
   selectedId,

@@ -6,6 +6,7 @@ import { Words } from '@/components/controls/Words';
 import { Fact } from '@/components/layout/Fact';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { forgetAwaitedCode, useRequestCode, useVerifyCode } from '@/hooks/sign-in/useSignIn';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useNow } from '@/hooks/useNow';
 import { useWording } from '@/i18n/useWording';
 import type { DeviceState } from '@/services/storage/deviceStore';
@@ -29,6 +30,7 @@ export function CodeStep({
   const [incomplete, setIncomplete] = useState(false);
   const request = useRequestCode();
   const verify = useVerifyCode(phone);
+  useAndroidBack(forgetAwaitedCode);
   const locked = now < lockedUntil;
   const expired = now >= expiresAt || reasonOf(verify.error) === 'code-expired';
 

@@ -1,10 +1,12 @@
 // One person's phone: a browser context with the app open, driven by what is on its screen.
 import { expect } from '@playwright/test';
+import { recordClicks, waitForDoubleTapTimeout } from './doubleTapTimeout';
 
 const CONTROLS = ['button', 'radio', 'tab', 'checkbox', 'switch', 'link'];
 
 /** Signs in as `member` (null stays signed out) and opens `path`. The dev panel stays hidden unless asked for. */
 export async function openPhone(context, member, { path = '/', devPanel = false } = {}) {
+  await recordClicks(context);
   const page = await context.newPage();
   const complaints = [];
   page.on('pageerror', (error) => complaints.push(error.stack));
@@ -35,6 +37,7 @@ export async function openPhone(context, member, { path = '/', devPanel = false 
     text,
     field: (label) => page.getByRole('textbox', { name: label }),
     async tap(name) {
+      await waitForDoubleTapTimeout(control(name));
       await control(name).click();
       phone.taps += 1;
     },

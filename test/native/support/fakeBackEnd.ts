@@ -1,7 +1,7 @@
 // Answers the app's Firebase services from records in memory.
 import { refuse } from '@domain/refusal';
 
-export const backEnd = { uid: null, records: {}, answers: {} };
+export const backEnd = { uid: null, records: {}, answers: {}, unreachableCollections: [] };
 
 const TESTS = {
   '==': (a, b) => a === b,
@@ -27,7 +27,8 @@ export const readRecords = async ({ collection, where = [] }, after?) =>
     : (backEnd.records[collection] ?? []).filter((record) =>
         where.every(([field, test, value]) => TESTS[test](record[field], value)),
       );
-export const watchRecord = (name, id, { onData }) => feed(readRecord(name, id), onData);
+export const watchRecord = (name, id, { onData, onStale }) =>
+  feed(readRecord(name, id), backEnd.unreachableCollections.includes(name) ? onStale : onData);
 export const watchRecords = (wanted, { onData }) => feed(readRecords(wanted), onData);
 export const watchSignedInUid = (listener) => feed(Promise.resolve(backEnd.uid), listener);
 export const call = async (name, input) => backEnd.answers[name]?.(input) ?? refuse('unreachable');

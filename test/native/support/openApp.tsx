@@ -35,12 +35,20 @@ export const booking = {
 /** Starts the whole app from a deep link. `records` are by collection, and `answers` by callable. */
 export async function openApp(
   path,
-  { user = member, uid = user?.id ?? null, records = {}, answers = {}, services = {} } = {},
+  {
+    user = member,
+    uid = user?.id ?? null,
+    records = {},
+    answers = {},
+    services = {},
+    unreachableCollections = [],
+  } = {},
 ) {
   jest.useFakeTimers({ now: NOW });
   await AsyncStorage.clear();
   Object.assign(backEnd, {
     uid,
+    unreachableCollections,
     records: { users: user ? [user] : [], venues: [venue], bookings: [booking], ...records },
     answers: { describeService: () => ({ providers: ['kakaopay', 'card'] }), ...answers },
   });
@@ -54,5 +62,5 @@ export const sees = async (words) =>
   expect((await screen.findAllByText(words, { exact: false }))[0]).toBeOnTheScreen();
 export async function tap(words) {
   const control = (await screen.findAllByText(words)).at(-1);
-  await act(async () => fireEvent.press(control));
+  await act(async () => fireEvent.press(control, { nativeEvent: {} }));
 }

@@ -17,6 +17,32 @@ export const AREAS = readdirSync(FOLDER)
   .filter((file) => file.endsWith('.ts'))
   .map((file) => ({ area: basename(file, '.ts'), ...createRequire(__filename)(join(FOLDER, file)) }));
 
+/** The Firebase session and the device settings, without the member's cached queries and drafts. */
+async function readSignInState(context) {
+  const { origins } = await context.storageState();
+  return {
+    cookies: [],
+    origins: origins.map(({ origin, localStorage }) => ({
+      origin,
+      localStorage: localStorage.filter(({ name }) => name === 'device' || name.startsWith('firebase:')),
+    })),
+  };
+}
+
+/** Signs each member in once. Later scenes reuse the stored session, which saves a page load. */
+function createSceneOpener(open, fixtures) {
+  const signInStates = new Map();
+  return async function openScene(scene) {
+    const member = scene.as === null ? null : fixtures[scene.as ?? 'regular'];
+    const storageState = signInStates.get(member);
+    const options = { path: scene.path?.(fixtures), context: { ...scene.context, storageState } };
+    if (!member || storageState) return open(null, options);
+    const phone = await open(member, options);
+    signInStates.set(member, await readSignInState(phone.context));
+    return phone;
+  };
+}
+
 export function visitScenes(visit) {
   for (const { area, scenes, prepare } of AREAS) {
     test(`scenes of ${area}`, async ({ stage, open }) => {
@@ -24,13 +50,11 @@ export function visitScenes(visit) {
       stage.setTime(at('14:05'));
       const cast = { stage, ...(await loadSample(stage.server)) };
       const set = { ...cast, ...(await prepare?.(cast)) };
+      const openScene = createSceneOpener(open, set);
       for (const scene of scenes.filter(({ name }) => name.match(process.env.SCENE ?? ''))) {
         await test.step(scene.name, async () => {
           stage.setTime(at('14:06'));
-          const phone = await open(scene.as === null ? null : set[scene.as ?? 'regular'], {
-            path: scene.path?.(set),
-            context: scene.context,
-          });
+          const phone = await openScene(scene);
           await scene.act?.(phone, set);
           await phone.page.getByRole('heading').first().waitFor();
           await phone.page
