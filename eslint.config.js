@@ -66,6 +66,13 @@ module.exports = defineConfig(
       'Only services touch Firebase, storage and the device.',
     ),
   },
+  {
+    files: ['src/services/**/*.{ts,tsx}'],
+    rules: banImports(
+      '^firebase/firestore',
+      'Use loadFirestore(); a static import adds the SDK to the entry bundle.',
+    ),
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright reads a fixture's needs from its first parameter, even when there are none.
   { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },

@@ -2,10 +2,10 @@
 import { createApp } from '@/App';
 import { routeGroups } from '@/navigation/routes';
 import { firebase } from '@/services/firebase/connection';
+import { loadFirestore } from '@/services/firebase/loadFirestore';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { registerRootComponent } from 'expo';
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { DEV_PROJECT } from '../ports';
 import { DevFrame } from './DevFrame';
@@ -19,9 +19,10 @@ const App = createApp({
   push: standInPush,
 });
 
-const { auth, db, functions } = firebase();
+const { auth, functions } = firebase();
 connectAuthEmulator(auth, `http://${HOST}:${ports.auth}`, { disableWarnings: true });
-connectFirestoreEmulator(db, HOST, ports.firestore);
+// The first callback on the shared promise, so it runs before any query of the app's.
+void loadFirestore().then((sdk) => sdk.connectFirestoreEmulator(sdk.getFirestore(), HOST, ports.firestore));
 connectFunctionsEmulator(functions, HOST, ports.functions);
 startPolling();
 // Browser tests set textScale and language through deviceStore, and check route coverage against routeGroups.

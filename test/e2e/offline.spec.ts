@@ -106,6 +106,19 @@ test('a sync cut off after the server stored the round is repeated, and the roun
   expect(await totalsIn(stage)).toEqual([32]);
 });
 
+test('a failed download of the Firestore SDK is retried', async ({ stage, open }) => {
+  const member = await stage.addMember();
+  const phone = await open(member);
+  const entryScriptUrl = await phone.page.locator('script[defer]').last().getAttribute('src');
+  const isAsyncChunk = ({ pathname }) => pathname.endsWith('.js') && pathname !== entryScriptUrl;
+  await phone.page.route(isAsyncChunk, (route) => route.abort(), { times: 1 });
+  const failedRequest = phone.page.waitForEvent('requestfailed', (request) => request.url().endsWith('.js'));
+  await phone.page.reload();
+  await failedRequest;
+  await stage.givePoints(member, 777);
+  await phone.sees('777 P');
+});
+
 test('with no signal, a ticket is not called a no-show', async ({ stage, open }) => {
   const [venue, player] = [await stage.addVenue(), await stage.addMember()];
   const { id } = await stage.book(player, venue, at('10:00'), { games: 4 });

@@ -1,24 +1,29 @@
 import type { ChatMessage } from '@domain/records/together';
-import { serverTimestamp, setDoc, type FirestoreError } from 'firebase/firestore';
-import { readRecord, recordRef, refusalOf } from './records';
+import type { FirestoreError } from 'firebase/firestore';
+import { loadFirestore } from './loadFirestore';
+import { getRecordRef, readRecord, toRefusal } from './records';
 
 type Outgoing = Omit<ChatMessage, 'storedAt'>;
 
-const onTheirWay = new Map<string, Promise<void>>();
+const pendingWrites = new Map<string, Promise<void>>();
 
-async function write(message: Outgoing) {
+async function writeMessage(message: Outgoing) {
+  const sdk = await loadFirestore();
   try {
-    await setDoc(recordRef('messages', message.id), { ...message, storedAt: serverTimestamp() });
+    await sdk.setDoc(getRecordRef(sdk, 'messages', message.id), {
+      ...message,
+      storedAt: sdk.serverTimestamp(),
+    });
   } catch (error) {
-    // The rules refuse a second write, so a message whose receipt was lost also ends up here.
-    if (!(await readRecord('messages', message.id))) throw refusalOf(error as FirestoreError);
+    // The rules deny updates, so a retry after a lost acknowledgement also throws.
+    if (!(await readRecord('messages', message.id))) throw toRefusal(error as FirestoreError);
   }
 }
 
 /** Stores a message once, however often it is sent. Offline, it waits for the connection. */
 export function storeMessage(message: Outgoing) {
   const { id } = message;
-  const sending = onTheirWay.get(id) ?? write(message).finally(() => onTheirWay.delete(id));
-  onTheirWay.set(id, sending);
+  const sending = pendingWrites.get(id) ?? writeMessage(message).finally(() => pendingWrites.delete(id));
+  pendingWrites.set(id, sending);
   return sending;
 }

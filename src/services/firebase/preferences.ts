@@ -1,6 +1,8 @@
 import type { MemberPreferences } from '@domain/records/member';
-import { updateDoc } from 'firebase/firestore';
-import { recordRef, rejectAsRefusal } from './records';
+import { loadFirestore } from './loadFirestore';
+import { getRecordRef, rejectAsRefusal } from './records';
 
-export const sendPreferences = (userId: string, change: Partial<MemberPreferences>) =>
-  updateDoc(recordRef('users', userId), change).catch(rejectAsRefusal);
+export async function sendPreferences(userId: string, change: Partial<MemberPreferences>) {
+  const sdk = await loadFirestore();
+  await sdk.updateDoc(getRecordRef(sdk, 'users', userId), change).catch(rejectAsRefusal);
+}

@@ -1,9 +1,8 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { firebase } from './connection';
+import { loadFirestore } from './loadFirestore';
 
-/** Firestore waits up to a minute between tries, and on a phone is not told that the network is back. */
+/** Resets the SDK's retry backoff, which reaches a minute. On a phone, the SDK gets no connectivity events. */
 export async function reconnectNow() {
-  const { db } = firebase();
-  await disableNetwork(db);
-  await enableNetwork(db);
+  const sdk = await loadFirestore();
+  await sdk.disableNetwork(sdk.getFirestore());
+  await sdk.enableNetwork(sdk.getFirestore());
 }

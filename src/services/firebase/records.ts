@@ -1,81 +1,107 @@
-// Typed Firestore reads. Only the server's answers are passed on: offline, the cache answers "empty".
+// Typed Firestore reads. Only server responses are passed on, because offline the SDK's cache returns empty results.
 import { cursorOf, fullOrderOf, type RecordQuery } from '@domain/query';
 import type { CollectionName, Collections } from '@domain/records/collections';
 import { Refusal } from '@domain/refusal';
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  getDocsFromServer,
-  limit,
-  onSnapshot,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type DocumentSnapshot,
-  type FirestoreError,
-  type QuerySnapshot,
-  type SnapshotMetadata,
+import type {
+  DocumentSnapshot,
+  FirestoreError,
+  QuerySnapshot,
+  SnapshotMetadata,
+  Unsubscribe,
 } from 'firebase/firestore';
-import { firebase } from './connection';
+import { loadFirestore, type FirestoreSdk } from './loadFirestore';
 
 export interface Watcher<Data> {
   onData(data: Data): void;
-  /** The listener has lost the server, and will resume by itself. */
+  /** The listener is disconnected, and reconnects automatically. */
   onStale(): void;
   onError(refusal: Refusal): void;
 }
 
-export const refusalOf = ({ code }: FirestoreError) =>
+export const toRefusal = ({ code }: FirestoreError) =>
   new Refusal(
     code === 'permission-denied' ? 'not-allowed' : code === 'unavailable' ? 'unreachable' : 'unexpected',
   );
 
-export const rejectAsRefusal = (error: FirestoreError) => Promise.reject(refusalOf(error));
+export const rejectAsRefusal = (error: FirestoreError) => Promise.reject(toRefusal(error));
 
-export const recordRef = (name: CollectionName, id: string) =>
-  doc(firebase().db, name, encodeURIComponent(id));
+export const getRecordRef = (sdk: FirestoreSdk, name: CollectionName, id: string) =>
+  sdk.doc(sdk.getFirestore(), name, encodeURIComponent(id));
 
-export function toQuery<Name extends CollectionName>(wanted: RecordQuery<Name>, after?: Collections[Name]) {
-  return query(
-    collection(firebase().db, wanted.collection),
-    ...(wanted.where ?? []).map(([field, operator, value]) => where(field, operator, value)),
-    ...fullOrderOf(wanted).map(([field, direction]) => orderBy(field, direction)),
-    ...(after ? [startAfter(...cursorOf(wanted, after))] : []),
-    ...(wanted.limit ? [limit(wanted.limit)] : []),
+export function buildQuery<Name extends CollectionName>(
+  sdk: FirestoreSdk,
+  query: RecordQuery<Name>,
+  after?: Collections[Name],
+) {
+  return sdk.query(
+    sdk.collection(sdk.getFirestore(), query.collection),
+    ...(query.where ?? []).map(([field, operator, value]) => sdk.where(field, operator, value)),
+    ...fullOrderOf(query).map(([field, direction]) => sdk.orderBy(field, direction)),
+    ...(after ? [sdk.startAfter(...cursorOf(query, after))] : []),
+    ...(query.limit ? [sdk.limit(query.limit)] : []),
   );
 }
 
-const recordIn = <Name extends CollectionName>(snapshot: DocumentSnapshot) =>
+const extractRecord = <Name extends CollectionName>(snapshot: DocumentSnapshot) =>
   (snapshot.data() ?? null) as Collections[Name] | null;
-const recordsIn = <Name extends CollectionName>({ docs }: QuerySnapshot) =>
-  docs.map((each) => each.data() as Collections[Name]);
+const extractRecords = <Name extends CollectionName>({ docs }: QuerySnapshot) =>
+  docs.map((doc) => doc.data() as Collections[Name]);
 
-export const readRecord = <Name extends CollectionName>(name: Name, id: string) =>
-  getDocFromServer(recordRef(name, id)).then(recordIn<Name>, rejectAsRefusal);
+export async function readRecord<Name extends CollectionName>(name: Name, id: string) {
+  const sdk = await loadFirestore();
+  return sdk.getDocFromServer(getRecordRef(sdk, name, id)).then(extractRecord<Name>, rejectAsRefusal);
+}
 
-export const readRecords = <Name extends CollectionName>(
-  wanted: RecordQuery<Name>,
+export async function readRecords<Name extends CollectionName>(
+  query: RecordQuery<Name>,
   after?: Collections[Name],
-) => getDocsFromServer(toQuery(wanted, after)).then(recordsIn<Name>, rejectAsRefusal);
+) {
+  const sdk = await loadFirestore();
+  return sdk.getDocsFromServer(buildQuery(sdk, query, after)).then(extractRecords<Name>, rejectAsRefusal);
+}
 
-const observer = <Snapshot extends { metadata: SnapshotMetadata }, Data>(
+const createObserver = <Snapshot extends { metadata: SnapshotMetadata }, Data>(
   watcher: Watcher<Data>,
-  dataIn: (snapshot: Snapshot) => Data,
+  extractData: (snapshot: Snapshot) => Data,
 ) => ({
   next: (snapshot: Snapshot) =>
-    snapshot.metadata.fromCache ? watcher.onStale() : watcher.onData(dataIn(snapshot)),
-  error: (error: FirestoreError) => watcher.onError(refusalOf(error)),
+    snapshot.metadata.fromCache ? watcher.onStale() : watcher.onData(extractData(snapshot)),
+  error: (error: FirestoreError) => watcher.onError(toRefusal(error)),
 });
+
+function subscribeAfterLoad(subscribe: (sdk: FirestoreSdk) => Unsubscribe): Unsubscribe {
+  let isCancelled = false;
+  let unsubscribe: Unsubscribe | undefined;
+  void loadFirestore().then((sdk) => {
+    if (!isCancelled) unsubscribe = subscribe(sdk);
+  });
+  return () => {
+    isCancelled = true;
+    unsubscribe?.();
+  };
+}
 
 export const watchRecord = <Name extends CollectionName>(
   name: Name,
   id: string,
   watcher: Watcher<Collections[Name] | null>,
-) => onSnapshot(recordRef(name, id), { includeMetadataChanges: true }, observer(watcher, recordIn<Name>));
+) =>
+  subscribeAfterLoad((sdk) =>
+    sdk.onSnapshot(
+      getRecordRef(sdk, name, id),
+      { includeMetadataChanges: true },
+      createObserver(watcher, extractRecord<Name>),
+    ),
+  );
 
 export const watchRecords = <Name extends CollectionName>(
-  wanted: RecordQuery<Name>,
+  query: RecordQuery<Name>,
   watcher: Watcher<Collections[Name][]>,
-) => onSnapshot(toQuery(wanted), { includeMetadataChanges: true }, observer(watcher, recordsIn<Name>));
+) =>
+  subscribeAfterLoad((sdk) =>
+    sdk.onSnapshot(
+      buildQuery(sdk, query),
+      { includeMetadataChanges: true },
+      createObserver(watcher, extractRecords<Name>),
+    ),
+  );

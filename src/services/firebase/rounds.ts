@@ -1,13 +1,17 @@
 import { roundsOf } from '@domain/queries/rounds';
 import type { RoundChange } from '@domain/round/logbook';
-import { deleteDoc, getCountFromServer, setDoc } from 'firebase/firestore';
-import { recordRef, rejectAsRefusal, toQuery } from './records';
+import { loadFirestore } from './loadFirestore';
+import { buildQuery, getRecordRef, rejectAsRefusal } from './records';
 
-export const countRounds = (userId: string) =>
-  getCountFromServer(toQuery(roundsOf(userId))).then((answer) => answer.data().count, rejectAsRefusal);
+export async function countRounds(userId: string) {
+  const sdk = await loadFirestore();
+  const snapshot = await sdk.getCountFromServer(buildQuery(sdk, roundsOf(userId))).catch(rejectAsRefusal);
+  return snapshot.data().count;
+}
 
-/** Safe to repeat. It stays pending for as long as the server is out of reach. */
-export function sendRoundChange({ id, round }: RoundChange) {
-  const ref = recordRef('rounds', id);
-  return (round ? setDoc(ref, round) : deleteDoc(ref)).catch(rejectAsRefusal);
+/** Idempotent. The promise stays pending while the server is unreachable. */
+export async function sendRoundChange({ id, round }: RoundChange) {
+  const sdk = await loadFirestore();
+  const ref = getRecordRef(sdk, 'rounds', id);
+  await (round ? sdk.setDoc(ref, round) : sdk.deleteDoc(ref)).catch(rejectAsRefusal);
 }
