@@ -6,9 +6,10 @@ import type { User } from '@domain/records/member';
 import type { Venue } from '@domain/records/venue';
 import { reasonOf } from '@domain/refusal';
 import { slotsOn, startProblem } from '@domain/schedule/availability';
-import { DAY, dayOf, instantOf, MINUTE, shiftDay, type Instant } from '@domain/time';
+import { DAY, dayOf, HOUR, instantOf, MINUTE, shiftDay, type Instant } from '@domain/time';
 import { businessDayAt } from '@domain/venue/hours';
 import { changeBooking } from '@functions/bookings/changeBooking';
+import { sweep } from '@functions/sweep/sweep';
 import type { Cast } from './cast';
 import { counterOf } from './counter';
 import { stageAt, type Stage } from './stage';
@@ -73,6 +74,8 @@ export async function addSampleBookings(stage: Stage, { venues, home, regular, s
   for (const weeksAgo of [4, 3, 2, 1]) {
     const start = tomorrowAtTen - weeksAgo * 7 * DAY;
     await arriveAndPay(stage, await stageAt(stage, start - DAY).book(regular, home, start, usual), staff.id);
+    // Completes the booking at its own time, so that its point entry gets that date.
+    await sweep(stageAt(stage, start + HOUR).server, start + HOUR);
   }
   await stage.book(regular, home, tomorrowAtTen, usual);
   await takePhoneBookings(stage, home, staff);

@@ -65,7 +65,7 @@ export function phrasesIn(t: TFunction) {
     },
     /** 2분 30초 */
     countdown(milliseconds: number) {
-      const seconds = Math.max(0, Math.ceil(milliseconds / SECOND));
+      const seconds = Math.max(0, Math.floor(milliseconds / SECOND));
       return t(seconds < 60 ? 'calendar.seconds' : 'calendar.minutesSeconds', {
         minutes: Math.floor(seconds / 60),
         seconds: seconds % 60,

@@ -3,6 +3,7 @@ import { useWording } from '@/i18n/useWording';
 import { space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 import type { Booking } from '@domain/records/booking';
+import { dayOf } from '@domain/time';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -11,6 +12,8 @@ import { Words } from '../controls/Words';
 import { Card } from '../layout/Card';
 import { StatusTag } from './StatusTag';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** `children` stand under the code. */
 export function Ticket({ booking, children }: PropsWithChildren<{ booking: Booking }>) {
   const { t, say } = useWording();
@@ -18,7 +21,7 @@ export function Ticket({ booking, children }: PropsWithChildren<{ booking: Booki
   return (
     <Card>
       <Words size="heading" centered>
-        {say.moment(booking.start)}
+        {`${say.day(dayOf(booking.start))} ${say.time(booking.start).replace(' ', NO_BREAK_SPACE)}`}
       </Words>
       <Words centered>{`${booking.venueName} · ${say.bay(booking.bayLabel)}`}</Words>
       <Words centered soft>

@@ -1,5 +1,6 @@
 import { radius, space } from '@/theme/metrics';
 import { palette, tones } from '@/theme/palette';
+import { useTextFactor } from '@/theme/type';
 import { useOnline } from '@/utils/online';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
@@ -44,6 +45,9 @@ export function Button({
   spoken,
 }: ButtonProps) {
   const online = useOnline();
+  const textFactor = useTextFactor();
+  // At larger text sizes, a badge and an icon together would wrap the label.
+  const showIcon = badge === undefined || textFactor === 1;
   const unavailable = disabled || (needsServer && !online);
   const { text, ground } = unavailable ? tones.muted : LOOKS[kind];
   return (
@@ -61,7 +65,7 @@ export function Button({
       ]}
     >
       <InkContext value={text}>
-        {busy ? <ActivityIndicator color={text} aria-hidden /> : icon && <Icon glyph={icon} />}
+        {busy ? <ActivityIndicator color={text} aria-hidden /> : showIcon && icon && <Icon glyph={icon} />}
         <Words bold centered size={kind === 'main' ? 'heading' : 'body'}>
           {label}
         </Words>

@@ -41,7 +41,7 @@ export const calendar: Translation<typeof ko.calendar> = {
 
 export const units: Translation<typeof ko.units> = {
   won: '₩{{amount}}',
-  points: '{{amount}} P',
+  points: '{{amount}}\u00a0P',
   games: '{{count}} games',
   games_one: '1 game',
   people: '{{count}} people',

@@ -38,7 +38,7 @@ export const calendar = {
 
 export const units = {
   won: '{{amount}}원',
-  points: '{{amount}} P',
+  points: '{{amount}}\u00a0P',
   games: '{{count}}게임',
   people: '{{count}}명',
   bay: '{{label}}번 타석',

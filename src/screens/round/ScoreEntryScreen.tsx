@@ -71,7 +71,7 @@ function ScoreEntry({ draft }: { draft: RoundDraft }) {
           <View role="status">
             <Fact
               label={isComplete ? t('round.done') : title}
-              value={`${t('round.strokes', { count: total })} · ${toParWords(wording, toPar)}`}
+              value={`${t('round.total', { count: total })} · ${toParWords(wording, toPar)}`}
             />
           </View>
         )

@@ -7,7 +7,6 @@ import { Heading } from '@/components/layout/Heading';
 import { Loaded } from '@/components/layout/Loaded';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { deskDayName } from '@/components/staff/deskWords';
-import { LargeAmount } from '@/components/staff/LargeAmount';
 import { useDeskDay, useDeskEntries } from '@/hooks/staff/useDeskBookings';
 import { useWording } from '@/i18n/useWording';
 import { palette } from '@/theme/palette';
@@ -40,7 +39,9 @@ function Totals({ venue, linkedDay }: { venue: Venue; linkedDay?: string }) {
           <>
             <Card tone="brand">
               <Words>{t('staff.totals.atCounter')}</Words>
-              <LargeAmount amount={atCounter} color={palette.gold} />
+              <Words size="figure" color={palette.gold}>
+                {say.won(atCounter)}
+              </Words>
               {refundsDue > 0 && <Fact label={t('staff.totals.refundsDue')} value={say.won(refundsDue)} />}
               <Fact label={t('staff.totals.online')} value={say.won(online)} />
               <Fact label={t('staff.totals.due')} value={say.won(due)} />

@@ -6,7 +6,6 @@ import { Words } from '@/components/controls/Words';
 import { Card } from '@/components/layout/Card';
 import { Fact } from '@/components/layout/Fact';
 import { Row } from '@/components/layout/Row';
-import { LargeAmount } from '@/components/staff/LargeAmount';
 import { useCall } from '@/hooks/useCall';
 import { useWording } from '@/i18n/useWording';
 import { palette } from '@/theme/palette';
@@ -20,10 +19,13 @@ import { CounterPayments } from './CounterPayments';
 import { GiveBackButton } from './GiveBackButton';
 
 function BalanceRow({ label, amount, color }: { label: string; amount: number; color: string }) {
+  const { say } = useWording();
   return (
     <Row spread>
       <Words bold>{label}</Words>
-      <LargeAmount amount={amount} color={color} />
+      <Words size="figure" color={color}>
+        {say.won(amount)}
+      </Words>
     </Row>
   );
 }
