@@ -1,10 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { availableParallelism } from 'node:os';
 import { showIn, VIEWS } from '../scenes/support/views';
 import { AREAS, visitScenes } from '../scenes/support/visitScenes';
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
 
-async function axeFaults(page) {
+async function getAxeViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ rules: { 'color-contrast-enhanced': { enabled: true } }, resultTypes: ['violations'] })
@@ -27,7 +28,7 @@ test('every route in the navigator has a scene', async ({ open }) => {
   expect(new Set(sceneRoutes)).toEqual(new Set(Object.keys(await getRoutePatterns(page))));
 });
 
-visitScenes(async ({ page }, { name, route }) => {
+async function auditScene({ page }, { name, route }) {
   const routePatterns = await getRoutePatterns(page);
   await page.waitForFunction(
     (pathname) => new URLPattern({ pathname }).test(location.href),
@@ -37,11 +38,13 @@ visitScenes(async ({ page }, { name, route }) => {
     await showIn(page, VIEWS[view]);
     await expect
       .configure({ soft: true })
-      .poll(() => page.evaluate(auditScreen), { message: `${name}, ${view}`, timeout: 2000 })
+      .poll(() => page.evaluate(auditScreen), { message: `${name}, ${view}`, timeout: 10_000 })
       .toEqual([]);
   }
-  expect.soft(await axeFaults(page), name).toEqual([]);
-});
+  expect.soft(await getAxeViolations(page), name).toEqual([]);
+}
+
+visitScenes(auditScene, { concurrency: Math.min(availableParallelism(), 3) });
 
 test('the audit finds each kind of fault', async ({ open }) => {
   const phone = await open(null);
@@ -59,5 +62,5 @@ test('the audit finds each kind of fault', async ({ open }) => {
     'target 50 × 56: A',
     'more than one main action',
   ]);
-  expect(await axeFaults(phone.page)).toEqual(['color-contrast-enhanced: <p>Faint</p>']);
+  expect(await getAxeViolations(phone.page)).toEqual(['color-contrast-enhanced: <p>Faint</p>']);
 });

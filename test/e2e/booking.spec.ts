@@ -102,7 +102,7 @@ test('a double tap, and a retry after a lost answer, make one booking', async ({
   const phone = await open(await stage.addMember());
   await reachPayment(phone, venue);
   await phone.page.route('**/createBooking', (route) => route.fetch().then(() => route.abort()));
-  await phone.control('예약 확정하기').dblclick();
+  await phone.doubleTap('예약 확정하기');
   await phone.sees('연결이 되지 않아요');
   await phone.page.unrouteAll({ behavior: 'wait' });
   await phone.tap('예약 확정하기');
@@ -115,7 +115,7 @@ test('a double tap on the summary does not confirm the booking', async ({ stage,
   const phone = await open(await stage.addMember());
   await reachPayment(phone, venue);
   await phone.tap('뒤로');
-  await phone.control('결제 방법 고르기').dblclick();
+  await phone.doubleTap('결제 방법 고르기');
   await expect(phone.control('예약 확정하기')).toBeEnabled();
   expect(await stage.all('bookings')).toEqual([]);
 });

@@ -51,7 +51,7 @@ test("a booking's card survives a restart, is corrected, edited and deleted, and
   await phone.tap('기록 저장하기');
   await phone.sees('4번 홀이 비어 있어요');
   await tapStrokes(phone, Array(5).fill(4));
-  await phone.control('기록 저장하기').dblclick();
+  await phone.doubleTap('기록 저장하기');
   await expect
     .poll(() => stage.all('rounds'))
     .toMatchObject([

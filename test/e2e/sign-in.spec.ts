@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@domain/time';
 import { expect, test } from './support/fixtures';
-import { askForCode, lastTextedCode, wrongCode } from './support/steps';
+import { askForCode, getLastSmsCode, wrongCode } from './support/steps';
 
 test('a newcomer pastes the text from its notification, gives a nickname, and stays signed in', async ({
   stage,
@@ -42,7 +42,7 @@ test('acceptance 1: the right code after 3 min 10 s is rejected, and a resend is
   await phone.sees('인증 시간이 지났어요');
   await phone.tap('문자 다시 받기');
   await phone.sees('남은 시간');
-  await phone.field('인증번호').fill(await lastTextedCode(stage));
+  await phone.field('인증번호').fill(await getLastSmsCode(stage));
   await phone.sees('영호 님');
 });
 

@@ -118,7 +118,7 @@ test('a caller is booked by name, found, given a game, paid for, cancelled and r
   await tapping('뒤로', '예약 찾기')(desk);
   await desk.field(/^예약번호/).fill('7788');
   await tapping(/김말순 \(7788\)/, '1게임 추가')(desk);
-  await desk.control('추가하기').dblclick();
+  await desk.doubleTap('추가하기');
   await tapping('15,000원 받았어요', '받은 기록 되돌리기', '네, 되돌릴게요', '15,000원 받았어요')(desk);
   await desk.sees('매장에서 받음');
   await tapping('예약 취소하기', '네, 취소할게요')(desk);

@@ -29,7 +29,7 @@ export const scenes = [
       await tapping('뒤로', '새 점수 적기', '점수 적기 시작', '4타 파', '뒤로')(phone);
     },
   },
-  { name: 'setup', route: 'RoundSetup', path: setup },
+  { name: 'setup', states: true, route: 'RoundSetup', path: setup },
   { name: 'setup-date', route: 'RoundSetup', path: setup, act: tapping(/^날짜/) },
   { name: 'setup-venue', route: 'RoundSetup', path: setup, act: tapping(/^매장/) },
   {
@@ -43,6 +43,7 @@ export const scenes = [
   },
   {
     name: 'all-holes',
+    states: true,
     route: 'Scorecard',
     as: 'beginner',
     path: ({ marathon }) => `/scores/${marathon.id}/card`,

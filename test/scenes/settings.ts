@@ -16,7 +16,7 @@ const settings = () => '/settings';
 const deletion = () => '/settings/delete-account';
 
 export const scenes = [
-  { name: 'settings', route: 'Settings', path: settings },
+  { name: 'settings', states: true, route: 'Settings', path: settings },
   { name: 'nickname', route: 'Settings', as: 'leaver', path: settings, act: tapping('별명 바꾸기') },
   { name: 'sign-out', route: 'Settings', path: settings, act: tapping('로그아웃') },
   { name: 'terms', route: 'Terms', as: null, path: () => '/terms' },

@@ -65,7 +65,13 @@ export const scenes = [
       await phone.page.locator('video').waitFor();
     },
   },
-  { name: 'code', route: 'StaffCheckIn', path: staffPath('/check-in'), act: tapping(...'4829') },
+  {
+    name: 'code',
+    states: true,
+    route: 'StaffCheckIn',
+    path: staffPath('/check-in'),
+    act: tapping(...'4829'),
+  },
   {
     name: 'arrived',
     route: 'StaffCheckIn',
@@ -78,11 +84,12 @@ export const scenes = [
   },
   {
     name: 'phone-booking',
+    states: true,
     route: 'StaffPhoneBooking',
     path: staffPath('/phone-booking'),
     act: tapping('4시'),
   },
-  { name: 'walk-in', route: 'StaffWalkIn', path: staffPath('/walk-in') },
+  { name: 'walk-in', states: true, route: 'StaffWalkIn', path: staffPath('/walk-in') },
   { name: 'booking', route: 'StaffBooking', as: 'manager', path: dueBooking, states: true },
   {
     name: 'cancel',
@@ -98,15 +105,17 @@ export const scenes = [
     path: ({ late }) => `/staff/bookings/${late.id}`,
     act: tapping('늦게 온 손님 받기'),
   },
-  { name: 'move', route: 'StaffMove', as: 'manager', path: (set) => `${dueBooking(set)}/move` },
+  { name: 'move', states: true, route: 'StaffMove', as: 'manager', path: (set) => `${dueBooking(set)}/move` },
   {
     name: 'close-bay',
+    states: true,
     route: 'StaffCloseBay',
     path: ({ home }) => `/staff/bays/${home.bays[0].id}/close`,
     act: tapping('2시간'),
   },
   {
     name: 'search',
+    states: true,
     route: 'StaffSearch',
     path: staffPath('/search'),
     async act(phone) {
@@ -114,10 +123,10 @@ export const scenes = [
       await phone.sees('순자 (1234)');
     },
   },
-  { name: 'news', route: 'StaffNews', path: staffPath('/news') },
+  { name: 'news', states: true, route: 'StaffNews', path: staffPath('/news') },
   { name: 'refunds', route: 'StaffRefunds', as: 'manager', path: staffPath('/refunds'), states: true },
   { name: 'totals', route: 'StaffTotals', path: staffPath('/totals'), states: true },
-  { name: 'settings', route: 'StaffSettings', path: staffPath('/settings') },
+  { name: 'settings', states: true, route: 'StaffSettings', path: staffPath('/settings') },
   { name: 'extra-game', route: 'StaffBooking', as: 'manager', path: dueBooking, act: tapping('1게임 추가') },
   {
     name: 'guest-contact',

@@ -63,7 +63,7 @@ export const scenes = [
   { name: 'board-venues', ...board, act: tapping('매장: 모든 매장') },
   { name: 'board-empty', ...board, act: tapping('날짜: 모든 날짜', /^오늘/) },
   { name: 'my-joins', route: 'MyJoins', as: 'host', path: () => '/my-joins', states: true },
-  { name: 'join-preview', ...join },
+  { name: 'join-preview', states: true, ...join },
   { name: 'join-requested', ...join, as: 'host', path: ({ longJoinId }) => `/joins/${longJoinId}` },
   { name: 'join-hosted', ...join, as: 'host', states: true },
   { name: 'chat', ...chat, states: true },

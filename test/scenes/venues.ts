@@ -46,7 +46,7 @@ export const scenes = [
   { name: 'in-a-region', ...list, context: denied, act: tapping('서울', '영등포구') },
   { name: 'provinces', ...list, act: tapping(/찾을 곳 바꾸기/) },
   { name: 'districts', ...list, act: tapping(/찾을 곳 바꾸기/, '경기') },
-  { name: 'map', ...map },
+  { name: 'map', states: true, ...map },
   { name: 'map-of-the-country', ...map, context: {}, as: 'newcomer' },
   { name: 'detail', ...detailOf('home'), states: true },
   { name: 'detail-day-off', ...detailOf('resting') },

@@ -41,6 +41,10 @@ export async function openPhone(context, member, { path = '/', devPanel = false 
       await control(name).click();
       phone.taps += 1;
     },
+    async doubleTap(name) {
+      await waitForDoubleTapTimeout(control(name));
+      await control(name).dblclick();
+    },
     sees: (words) => expect(text(words).first()).toBeVisible(),
     /** Checks every frame, where `sees` backs off; for timing. */
     waitFor: (words) => page.waitForFunction((wanted) => document.body?.innerText.includes(wanted), words),

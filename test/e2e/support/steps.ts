@@ -1,3 +1,7 @@
+import { parseMobile } from '@domain/member/phone';
+
+const DEFAULT_PHONE_NUMBER = '010 0000 7777';
+
 /** Walks the three booking steps for tomorrow morning, and stops on Payment. */
 export async function reachPayment(phone, venue, { time = '10:00', games = 2, headcount = 2 } = {}) {
   const stepTo = (label, value) =>
@@ -18,15 +22,18 @@ export async function reachPayment(phone, venue, { time = '10:00', games = 2, he
 }
 
 /** Asks for a code on the sign-in screen, and returns the one that was texted. */
-export async function askForCode(phone, stage, number = '010 0000 7777') {
+export async function askForCode(phone, stage, number = DEFAULT_PHONE_NUMBER) {
   await phone.field('휴대폰 번호').fill(number);
   await phone.tap('인증번호 받기');
   await phone.sees('문자를 확인해 주세요');
-  return lastTextedCode(stage);
+  return getLastSmsCode(stage, number);
 }
 
-export const lastTextedCode = async (stage) =>
-  (await stage.deliveries()).findLast(({ kind }) => kind === 'sms').text.match(/\d{6}/)[0];
+export async function getLastSmsCode(stage, number = DEFAULT_PHONE_NUMBER) {
+  const deliveries = await stage.deliveries();
+  const sms = deliveries.findLast(({ phone }) => phone === parseMobile(number));
+  return sms.text.match(/\d{6}/)[0];
+}
 
 export const wrongCode = (code, by = 1) => String((Number(code) + by) % 1e6).padStart(6, '0');
 
