@@ -1,6 +1,7 @@
 // Shows the fake SMS and push the way that a phone shows a notification.
 import { noticeWords } from '@/components/notice/noticeWords';
 import { useWording } from '@/i18n/useWording';
+import { watchSignedInUid } from '@/services/firebase/session';
 import type { Notice } from '@domain/records/notice';
 import { useEffect, useState } from 'react';
 import { PanelRow } from './PanelRow';
@@ -12,6 +13,7 @@ export function DeliveryBanner() {
   const [text, setText] = useState<string | null>(null);
   const [notice, setNotice] = useState<Notice | null>(null);
   useEffect(() => onDelivery((delivery) => delivery.kind === 'sms' && setText(delivery.text)), []);
+  useEffect(() => watchSignedInUid(() => setText(null)), []);
   useEffect(() => standInPush.onMessage((message) => setNotice(message.opened ? null : message.notice)), []);
   return (
     <>

@@ -120,6 +120,27 @@ test('a double tap on the summary does not confirm the booking', async ({ stage,
   expect(await stage.all('bookings')).toEqual([]);
 });
 
+test('browser Back from the result does not offer the summary again', async ({ stage, open }) => {
+  const phone = await open(await stage.addMember());
+  await reachPayment(phone, await stage.addVenue());
+  await phone.tap('예약 확정하기');
+  await phone.page.waitForURL(/result$/);
+  await phone.page.goBack();
+  await phone.sees('마친 예약은 내 예약에 있어요');
+});
+
+test('inside 2 h, Payment shows the no-cancellation warning without scrolling', async ({ stage, open }) => {
+  const venue = await stage.addVenue();
+  const phone = await open(await stage.addMember(), {
+    path: `/book/${venue.id}/time`,
+    context: { viewport: { width: 360, height: 640 } },
+  });
+  for (const name of ['9시', '다음', '다음', '결제 방법 고르기']) await phone.tap(name);
+  await expect(phone.page.getByRole('status').filter({ hasText: '2시간이 안 남아' })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('acceptance 7: Cancel is offered 3 h before, and gives way to the phone number at 1 h', async ({
   stage,
   open,

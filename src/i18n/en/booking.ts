@@ -34,6 +34,8 @@ export const booking: Translation<typeof ko.booking> = {
   pickTime: 'Pick a time',
   nearestTimes: 'Nearest free times',
   startOver: 'Go and pick a time',
+  noDraft: 'No booking is in progress',
+  noDraftDetail: 'Bookings that you finished are in My bookings.',
   howTitle: 'How will you play?',
   games: 'Games',
   headcount: 'People',

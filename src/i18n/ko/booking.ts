@@ -31,6 +31,8 @@ export const booking = {
   pickTime: '시간을 골라 주세요',
   nearestTimes: '가까운 빈 시간',
   startOver: '시간 고르러 가기',
+  noDraft: '고르던 예약이 없어요',
+  noDraftDetail: '마친 예약은 내 예약에 있어요.',
   howTitle: '어떻게 치시겠어요?',
   games: '게임',
   headcount: '인원',

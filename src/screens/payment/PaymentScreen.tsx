@@ -9,6 +9,7 @@ import type { BookingPlan } from '@/hooks/booking/useBookingPlan';
 import { useConfirmBooking } from '@/hooks/booking/useConfirmBooking';
 import { useTender, type Tender } from '@/hooks/payment/useTender';
 import { useWording } from '@/i18n/useWording';
+import { cancelDeadline } from '@domain/booking/lifecycle';
 import checkCircle from '@iconify-icons/mdi/check-circle';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
@@ -25,6 +26,8 @@ function PaymentStep(plan: BookingPlan) {
   const tender = busy && sent ? sent : liveTender;
   const { methods, cashMethod, couponId, passId, price, pick } = tender;
   const paysCash = price.total > 0;
+  const isCancellable = now <= cancelDeadline(request.start);
+  const cancelTerms = <CancelTerms start={request.start} now={now} />;
 
   function send() {
     setSent(tender);
@@ -49,6 +52,8 @@ function PaymentStep(plan: BookingPlan) {
         needsServer: true,
       }}
     >
+      {/* The no-cancellation warning must be visible without scrolling. */}
+      {!isCancellable && cancelTerms}
       {paysCash ? (
         <MethodChoices
           methods={methods}
@@ -60,7 +65,7 @@ function PaymentStep(plan: BookingPlan) {
       )}
       <BenefitPickers tender={tender} />
       <PriceLines price={{ ...price, pricePerGame, games: request.games }} />
-      <CancelTerms start={request.start} now={now} />
+      {isCancellable && cancelTerms}
     </PageFrame>
   );
 }

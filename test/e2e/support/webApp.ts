@@ -6,24 +6,22 @@ import { resolve } from 'node:path';
 import { ports, stayOnLoopback } from '../../../dev/stack/environment';
 import { listen } from '../../../dev/stack/listen';
 
-const FOLDER = resolve('dev/app/dist');
+const OUTPUT_DIRECTORY = resolve('dev/app/dist');
 
 export async function buildDevApp() {
   stayOnLoopback();
-  // React prints its warnings only in a development build.
-  const flags = process.env.HANPAN_DEV_BUILD ? ['--dev'] : [];
-  const expo = spawn('expo', ['export', '--platform', 'web', ...flags], {
+  const expo = spawn('expo', ['export', '--platform', 'web'], {
     cwd: 'dev/app',
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const [code] = await once(expo, 'exit');
-  if (code !== 0) throw new Error('The web build failed');
+  if (code !== 0) throw new Error(`expo export exited with code ${code}`);
 }
 
 export const serveDevApp = () =>
   listen(
-    express().use(express.static(FOLDER), (_request, response) =>
-      response.sendFile('index.html', { root: FOLDER }),
+    express().use(express.static(OUTPUT_DIRECTORY), (_request, response) =>
+      response.sendFile('index.html', { root: OUTPUT_DIRECTORY }),
     ),
     ports.app,
   );
