@@ -11,7 +11,7 @@ import { eraseEach, patchEach, reviseEach } from '../store/reviseEach';
 import { transact } from '../store/transact';
 import { forgetMember } from '../together/forgetMember';
 import { closeWallet } from '../wallet/closeWallet';
-import { disownBookings } from './disownBookings';
+import { anonymizeBookings } from './anonymizeBookings';
 
 const NOBODY = { userId: null, name: null, phone: null };
 
@@ -51,7 +51,7 @@ export const eraseAccount = (server: Server, userId: string) =>
     const member = await shutOut(server, userId);
     if (member) {
       // Before the wallet, so that the pass games which these give back are refunded too.
-      await disownBookings(server, userId, member.deletingSince);
+      await anonymizeBookings(server, userId, member.deletingSince);
       await closeWallet(server, userId);
       await blankOwnMentions(server, member);
       await forgetMember(server, userId);

@@ -1,5 +1,6 @@
 import { noticesNaming, noticesOf } from '@domain/queries/notices';
 import {
+  bookingsSeating,
   invitationsAwaiting,
   invitationsFrom,
   invitationsTo,
@@ -13,10 +14,10 @@ import {
 } from '@domain/queries/together';
 import { freeSeat, seatsCanChange } from '@domain/together/seats';
 import { changeBooking } from '../bookings/changeBooking';
+import { changeBookings } from '../bookings/changeBookings';
 import type { Server } from '../server';
 import { readRecords } from '../store/reads';
 import { eraseEach, patchEach, reviseEach } from '../store/reviseEach';
-import { changeBookingsOf } from './changeBookingsOf';
 import { stopWaiting } from './joinRequests';
 import { storeJoin } from './storeJoin';
 import { tellHost } from './tell';
@@ -46,7 +47,7 @@ export async function forgetMember(server: Server, userId: string) {
 async function leaveBookings(server: Server, userId: string) {
   for (const { bookingId } of await readRecords(server, invitationsAwaiting(userId)))
     await changeBooking(server, bookingId, (booking) => freeSeat(booking, userId));
-  await changeBookingsOf(server, userId, async (booking, { work }) => {
+  await changeBookings(server, bookingsSeating(userId), async (booking, { work }) => {
     if (booking.userId === userId) return { ...booking, hostNickname: null };
     if (seatsCanChange(booking, work.now)) await tellHost(work, booking, 'companionLeft', null);
     return freeSeat(booking, userId);

@@ -1,13 +1,19 @@
 import { noticesNaming } from '@domain/queries/notices';
-import { invitationsFrom, invitationsTo, joinsNaming, requestsBy } from '@domain/queries/together';
+import {
+  bookingsSeating,
+  invitationsFrom,
+  invitationsTo,
+  joinsNaming,
+  requestsBy,
+} from '@domain/queries/together';
+import { changeBookings } from '../bookings/changeBookings';
 import type { Server } from '../server';
 import { patchEach, reviseEach } from '../store/reviseEach';
-import { changeBookingsOf } from './changeBookingsOf';
 import { storeJoin } from './storeJoin';
 
 /** Updates every copy of a nickname that other members see. Safe to run again. */
 export async function renameMember(server: Server, userId: string, nickname: string) {
-  await changeBookingsOf(server, userId, (booking) => ({
+  await changeBookings(server, bookingsSeating(userId), (booking) => ({
     ...booking,
     hostNickname: booking.userId === userId ? nickname : booking.hostNickname,
     companions: booking.companions.map((each) => (each.userId === userId ? { ...each, nickname } : each)),
