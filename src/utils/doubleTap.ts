@@ -15,6 +15,8 @@ interface Tap {
 export function createTapFilter() {
   let previousTap: Tap | null = null;
   return function acceptTap(tap: Tap) {
+    // A keyboard or screen reader activates a control with no position.
+    if (!tap.x && !tap.y) return true;
     const isAccidental =
       previousTap !== null &&
       tap.controlId !== previousTap.controlId &&

@@ -12,3 +12,9 @@ test.each([
   acceptTap(FIRST_TAP);
   expect(acceptTap({ ...FIRST_TAP, ...overrides })).toBe(expectedResult);
 });
+
+test('activations with no position are always accepted', () => {
+  const acceptTap = createTapFilter();
+  acceptTap({ controlId: 'next', x: 0, y: 0, timestamp: 0 });
+  expect(acceptTap({ controlId: 'confirm', x: 0, y: 0, timestamp: 100 })).toBe(true);
+});

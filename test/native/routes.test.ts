@@ -1,10 +1,10 @@
 import { routeGroups } from '@/navigation/routes';
 import { staffLink } from '@domain/member/newMember';
-import { newPass } from '@domain/money/passes';
 import { joinOf, postOf } from '@domain/together/join';
 import { screen, waitFor } from '@testing-library/react-native';
 import { sketchRound } from '../../dev/sample/rounds';
 import { booking, member, NOW, openApp, venue } from './support/openApp';
+import { pass, product } from './support/passFixtures';
 
 jest.mock('@/services/firebase/messages', () => ({}));
 jest.mock('expo-camera', () => ({
@@ -12,17 +12,6 @@ jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
 }));
 
-const product = {
-  id: 'product',
-  venueId: venue.id,
-  venueName: venue.name,
-  grade: 'standard',
-  games: 10,
-  price: 45000,
-  validDays: 90,
-  retired: false,
-};
-const pass = newPass(product, { id: 'pass', userId: member.id, paymentId: null, code: '123456' }, NOW);
 const join = joinOf(booking, { id: 'join', listed: true, nicknames: {}, waitingIds: [] }, NOW);
 const round = sketchRound({ userId: member.id, playedAt: '2027-01-06', total: 70 });
 
