@@ -46,8 +46,9 @@ export function Button({
 }: ButtonProps) {
   const online = useOnline();
   const textFactor = useTextFactor();
-  // At larger text sizes, a badge and an icon together would wrap the label.
-  const showIcon = badge === undefined || textFactor === 1;
+  // At a large textFactor, the icon is omitted so that the label does not wrap.
+  const maxTextFactorWithIcon = badge === undefined ? 1.5 : 1;
+  const showIcon = textFactor <= maxTextFactorWithIcon;
   const unavailable = disabled || (needsServer && !online);
   const { text, ground } = unavailable ? tones.muted : LOOKS[kind];
   return (
