@@ -32,6 +32,13 @@ export const scenes = [
   { name: 'options', route: 'BookOptions', path: timeStep, act: tapping('2시', '다음'), states: true },
   { name: 'options-past-closing', route: 'BookOptions', path: timeStep, act: tapping('9시', '9:40', '다음') },
   { name: 'summary', route: 'BookSummary', path: timeStep, act: tapping(...toOptions, '다음'), states: true },
+  { name: 'summary-no-draft', route: 'BookSummary', path: ({ home }) => `/book/${home.id}/summary` },
+  {
+    name: 'payment-not-cancellable',
+    route: 'Payment',
+    path: timeStep,
+    act: tapping('3시', '다음', '다음', '결제 방법 고르기'),
+  },
   { name: 'result', route: 'BookingResult', path: ({ next }) => `/bookings/${next.id}/result`, states: true },
   { name: 'detail', route: 'BookingDetail', path: ({ next }) => `/bookings/${next.id}`, states: true },
   {
